@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const fromRoot = (...segments: string[]): string => path.resolve(__dirname, '..', ...segments);

@@ -1,0 +1,1 @@
+export const coolingOff = {} as const;
