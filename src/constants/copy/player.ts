@@ -1,1 +1,42 @@
-export const player = {} as const;
+export const player = {
+    close: 'Close',
+    preview: 'Preview',
+    mute: 'Mute',
+    unmute: 'Unmute',
+    progress: 'Interruption progress',
+    resist: "I'm good",
+    bypass: 'Open anyway',
+    locked_one: 'You can choose in {{count}} second',
+    locked_other: 'You can choose in {{count}} seconds',
+    unlocked: 'Choose whenever you like',
+    kicker: {
+        memes: 'A word from our sponsor',
+        ick: 'Picture this',
+    },
+    breathing: {
+        in: 'Breathe in',
+        out: 'Breathe out',
+        left_one: '{{count}} second left',
+        left_other: '{{count}} seconds left',
+    },
+    ending: {
+        title: 'How is it now?',
+        reason: 'Your reason',
+        nextAction: 'What to do next',
+        oneMoreMinute: 'One more minute',
+    },
+    confirmation: {
+        title: 'You let it pass.',
+        counted: 'That one counts.',
+        total_one: '{{count}} urge resisted so far',
+        total_other: '{{count, number}} urges resisted so far',
+        notCounted: 'Nothing was recorded.',
+        done: 'Done',
+    },
+    unsaved: {
+        title: "That wasn't saved",
+        body: 'This device may be out of storage. Free some space, then try again.',
+        retry: 'Try again',
+        skip: 'Continue without saving',
+    },
+} as const;

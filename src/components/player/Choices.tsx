@@ -1,0 +1,71 @@
+import type { FC, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Outcome } from '../../core/records/vocabulary';
+import { useAppTheme } from '../../theme';
+import Box from '../Box';
+import Button from '../Button';
+import Tappable from '../Tappable';
+import Text from '../Text';
+
+interface ChoicesProps {
+    secondsLocked: number;
+    /** The same buttons grow when the items end, so that they keep the keyboard's and screen reader's focus. */
+    wholeScreen: boolean;
+    decided: boolean;
+    extraAction?: ReactNode;
+    onChoose: (outcome: Outcome) => void;
+    onOneMoreMinute: () => void;
+}
+
+const Choices: FC<ChoicesProps> = ({ secondsLocked, wholeScreen, decided, extraAction, onChoose, onOneMoreMinute }) => {
+    const { t } = useTranslation('player');
+    const { colors, borderRadii } = useAppTheme();
+    const disabled = secondsLocked > 0 || decided;
+    const shape = [styles.button, { borderRadius: wholeScreen ? borderRadii.l : borderRadii.m }];
+    return (
+        <Box flexGrow={wholeScreen ? 1 : 0} gap="s" paddingHorizontal="m" paddingTop="xs" paddingBottom="m">
+            {!wholeScreen && (
+                <Text role="timer" variant="caption" textAlign="center" style={styles.countdown}>
+                    {secondsLocked > 0 ? t('locked', { count: secondsLocked }) : t('unlocked')}
+                </Text>
+            )}
+            <Tappable
+                disabled={disabled}
+                onPress={() => onChoose('resisted')}
+                style={[shape, styles.resist, wholeScreen && styles.most, { backgroundColor: colors.green }]}>
+                <Text variant={wholeScreen ? 'title' : 'heading'} color="onAccent" textAlign="center">
+                    {t('resist')}
+                </Text>
+            </Tappable>
+            <Tappable
+                disabled={disabled}
+                onPress={() => onChoose('bypassed')}
+                style={[shape, styles.bypass, wholeScreen && styles.rest, { borderColor: colors.outline }]}>
+                <Text variant={wholeScreen ? 'heading' : 'strong'} textAlign="center">
+                    {t('bypass')}
+                </Text>
+            </Tappable>
+            {wholeScreen && (
+                <Button
+                    variant="quiet"
+                    label={t('ending.oneMoreMinute')}
+                    disabled={decided}
+                    onPress={onOneMoreMinute}
+                />
+            )}
+            {extraAction}
+        </Box>
+    );
+};
+
+const styles = StyleSheet.create({
+    countdown: { fontVariant: ['tabular-nums'] },
+    button: { paddingHorizontal: 16, paddingVertical: 4 },
+    resist: { minHeight: 56 },
+    bypass: { minHeight: 48, borderWidth: 1 },
+    most: { flexGrow: 3 },
+    rest: { flexGrow: 1 },
+});
+
+export default Choices;

@@ -1,0 +1,33 @@
+import { memo, type FC } from 'react';
+import { View } from 'react-native';
+import type { ContentItem } from '../../core/player/content';
+import MediaCard from './MediaCard';
+import TextCard from './TextCard';
+import type { Look } from './looks';
+
+interface ItemViewProps {
+    item: ContentItem;
+    look: Look;
+    live: boolean;
+    insetHeight: number;
+    onFail: (itemId: string) => void;
+}
+
+const ItemView: FC<ItemViewProps> = ({ item, look, live, insetHeight, onFail }) => (
+    <View aria-live="polite" testID={`item-${item.id}`}>
+        {item.type === 'text' ? (
+            <TextCard item={item} look={look} />
+        ) : (
+            <MediaCard
+                key={item.id}
+                item={item}
+                look={look}
+                live={live}
+                insetHeight={insetHeight}
+                onError={() => onFail(item.id)}
+            />
+        )}
+    </View>
+);
+
+export default memo(ItemView);
