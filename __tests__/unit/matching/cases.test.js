@@ -1,0 +1,7 @@
+import { bundledList } from '../../../src/core/matching/bundledList';
+import { createMatcher } from '../../../src/core/matching/matcher';
+import cases from '../../fixtures/cases/matching.json';
+
+test.each(cases)('$name', ({ url, rules, blocked, cause, domain }) => {
+    expect(createMatcher(bundledList, rules).matchUrl(url)).toMatchObject({ blocked, cause, domain });
+});

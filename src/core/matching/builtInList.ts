@@ -1,0 +1,51 @@
+import { openDomainIndex } from './domainIndex';
+import { domainSet } from './domainSet';
+
+export const LIST_RULES_VERSION = 1;
+
+export const NAME_CAUSES = ['exception', 'mirror', 'name'] as const;
+
+export type NameCause = (typeof NAME_CAUSES)[number];
+export type BuiltInCause = 'never-block' | 'listed' | 'adult-tld' | NameCause;
+
+/** The contents of `rules.json`: all of the built-in list that is not in the domain index. */
+export interface ListRules {
+    version: number;
+    /** The number of listed domains. */
+    size: number;
+    /** The day of the newest source, as YYYY-MM-DD. */
+    date: string;
+    neverBlock: string[];
+    adultTlds: string[];
+    /** Regular expressions to search for in a dot followed by the host. The first that is found decides. */
+    nameRules: { cause: NameCause; pattern: string }[];
+    /** For DNS filters: a search engine's exact host, and the host whose addresses enforce SafeSearch. */
+    safeSearchHosts: Record<string, string>;
+}
+
+/** What the built-in list says of a host, if anything. */
+export type BuiltInList = (host: string) => BuiltInCause | undefined;
+
+export const openBuiltInList = (index: ArrayBuffer, rules: ListRules): BuiltInList => {
+    if (rules.version !== LIST_RULES_VERSION) {
+        throw new Error('The block list rules are of another version.');
+    }
+    const isNeverBlocked = domainSet(rules.neverBlock);
+    const isListed = openDomainIndex(index);
+    const hasAdultTld = domainSet(rules.adultTlds);
+    const nameRules = rules.nameRules.map(({ cause, pattern }) => ({ cause, pattern: new RegExp(pattern) }));
+
+    return host => {
+        if (isNeverBlocked(host)) {
+            return 'never-block';
+        }
+        if (isListed(host)) {
+            return 'listed';
+        }
+        if (hasAdultTld(host)) {
+            return 'adult-tld';
+        }
+        const dotted = `.${host}`;
+        return nameRules.find(({ pattern }) => pattern.test(dotted))?.cause;
+    };
+};
