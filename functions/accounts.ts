@@ -1,0 +1,101 @@
+import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import { recordKey } from '../src/core/records/merge';
+import type { SyncedRecord } from '../src/core/records/types';
+import { ServerError } from '../src/core/sync/failures';
+import { isMissingUser, type Caller } from './callers';
+import type { Context } from './context';
+import { NEW_ACCOUNT, type Account } from './decisions/account';
+import { Ledger } from './decisions/ledger';
+import {
+    accountFields,
+    accountFrom,
+    DOCUMENT_FORMAT,
+    recordFields,
+    recordFrom,
+    RECORDS,
+    userDocument,
+} from './documents';
+import { eraseAccount } from './handlers/deletion';
+
+type Party = Pick<Caller, 'userId' | 'linkId'>;
+type RecordName = Pick<SyncedRecord, 'type' | 'id'>;
+
+const admit = (user: DocumentSnapshot, { linkId }: Party): Account => {
+    const fields = user.data();
+    if (!fields || fields.closing || (linkId !== null && !fields.links.includes(linkId))) {
+        throw new ServerError(linkId === null ? 'account-deleted' : 'link-revoked');
+    }
+    return accountFrom(fields);
+};
+
+const createAccount = ({ auth, db, caller }: Context): Promise<Account> =>
+    db.runTransaction(async transaction => {
+        const user = await transaction.get(userDocument(db, caller.userId));
+        if (user.exists) {
+            return admit(user, caller);
+        }
+        // Asked while the document is locked, so a call that was under way during a deletion recreates nothing.
+        const { email, metadata } = await auth.getUser(caller.userId).catch(error => {
+            throw isMissingUser(error) ? new ServerError('account-deleted') : error;
+        });
+        transaction.create(user.ref, {
+            format: DOCUMENT_FORMAT,
+            id: caller.userId,
+            email: email ?? null,
+            createdAt: Date.parse(metadata.creationTime),
+            ...accountFields(NEW_ACCOUNT),
+        });
+        return NEW_ACCOUNT;
+    });
+
+/** The caller's account, in one read. It is made at the owner's first call. */
+export const openAccount = async (context: Context): Promise<Account> => {
+    const { db, caller } = context;
+    const user = await userDocument(db, caller.userId).get();
+    if (user.get('closing')) {
+        // A deletion that was cut short is finished by whoever calls next.
+        await eraseAccount(context, caller.userId);
+    }
+    return user.exists || caller.linkId !== null ? admit(user, caller) : createAccount(context);
+};
+
+/** Reads the account and the named records, lets `decide` change them, and adds the changes to the transaction. */
+export const withLedger = async <Result>(
+    { db, transaction, party }: { db: Firestore; transaction: Transaction; party: Party },
+    names: readonly RecordName[],
+    decide: (ledger: Ledger) => Result | Promise<Result>,
+): Promise<Result> => {
+    const home = userDocument(db, party.userId);
+    const records = home.collection(RECORDS);
+    const keys = new Set(names.filter(({ type }) => type !== 'profile').map(recordKey));
+    const [user, ...stored] = await transaction.getAll(home, ...[...keys].map(key => records.doc(key)));
+    const account = admit(user!, party);
+    const held = stored.flatMap(snapshot => snapshot.data() ?? []).map(fields => recordFrom(fields).record);
+
+    const ledger = new Ledger(account, held);
+    const result = await decide(ledger);
+    ledger.changes.forEach((change, key) => transaction.set(records.doc(key), recordFields(party.userId, change)));
+    if (ledger.account !== account) {
+        transaction.update(home, accountFields(ledger.account));
+    }
+    return result;
+};
+
+/** One transaction on the caller's account. A browser that it unlinks loses its Firebase id too. */
+export const changeAccount = async <Result>(
+    { auth, db, caller }: Context,
+    names: readonly RecordName[],
+    decide: (ledger: Ledger, transaction: Transaction) => Result | Promise<Result>,
+): Promise<Result> => {
+    const { result, unlinked } = await db.runTransaction(transaction =>
+        withLedger({ db, transaction, party: caller }, names, async ledger => {
+            const { links } = ledger.account;
+            const decided = await decide(ledger, transaction);
+            return { result: decided, unlinked: links.filter(id => !ledger.account.links.includes(id)) };
+        }),
+    );
+    if (unlinked.length > 0) {
+        await auth.deleteUsers(unlinked);
+    }
+    return result;
+};

@@ -1,0 +1,43 @@
+import { recordKey, sameRecord } from '../records/merge';
+import type { SyncedRecord } from '../records/types';
+import type { Entry, RecordStore } from '../storage/recordStore';
+import { clamped, mergeIntoAccount } from './travel';
+
+// Each of these runs inside `store.transact` and returns the entries to write.
+
+/** The account's version replaces ours, unless ours is still to be sent and will win when it is. */
+export const afterPull = (store: RecordStore, pulled: readonly SyncedRecord[]): Entry[] =>
+    pulled
+        .filter(record => {
+            const ours = store.entry(record.type, record.id);
+            if (!ours) {
+                return true;
+            }
+            return ours.pending ? mergeIntoAccount(record, ours.record) === record : !sameRecord(ours.record, record);
+        })
+        .map(record => ({ record, pending: false }));
+
+/**
+ * Stamps from a fast clock take the server's time before they are first sent. Left to the server alone, a repeat of
+ * the push would get a newer stamp and undo what another device did in between.
+ */
+export const withClampedOutbox = (store: RecordStore, serverTime: number): Entry[] =>
+    store.pending().flatMap(ours => {
+        const record = clamped(ours, serverTime);
+        return record === ours ? [] : [{ record, pending: true }];
+    });
+
+export const isUnchanged = (store: RecordStore, record: SyncedRecord): boolean =>
+    store.entry(record.type, record.id)?.record === record;
+
+/** Takes confirmed records out of the outbox. One that was edited while on its way stays in. */
+export const afterPush = (
+    store: RecordStore,
+    confirmed: readonly SyncedRecord[],
+    corrections: readonly SyncedRecord[],
+): Entry[] => {
+    const corrected = new Map(corrections.map(record => [recordKey(record), record]));
+    return confirmed
+        .filter(record => isUnchanged(store, record))
+        .map(record => ({ record: corrected.get(recordKey(record)) ?? record, pending: false }));
+};
