@@ -20,7 +20,10 @@ export type NativeStatus = {
 
 export type NativeInterruption = {
     id: string;
-    /** 'site': play, then maybe open. 'app': play for a paused app. 'pass': Safari has played, so only open. */
+    /**
+     * 'site': play, then maybe open. 'app': play for a paused app. 'pass': Safari has played, so only open.
+     * 'unlock': Android saw a listed site while Pro is off, so show Unlock and record nothing.
+     */
     kind: string;
     url: string | null;
 };
@@ -44,8 +47,11 @@ export interface Spec extends TurboModule {
 
     /** What `ebbline://interrupt` was opened for. The link carries nothing, so no link can choose an address. */
     takeInterruption(): Promise<NativeInterruption | null>;
-    /** "Open anyway": lets the in-app browser load the site, or gives a paused app five minutes and returns to it. */
-    beginPass(interruptionId: string): Promise<void>;
+    /**
+     * "Open anyway": lets the in-app browser load `domains` (the page's host and its registrable domain), or, with
+     * none, gives a paused app five minutes and returns to it. After 'unlock' it returns to the browser.
+     */
+    beginPass(interruptionId: string, domains: string[]): Promise<void>;
     /** Ends a site's pass. */
     endPass(): Promise<void>;
 
