@@ -1,0 +1,60 @@
+import { until } from '../../scripts/extension/driver/remote';
+
+// These ask the page itself and poll, because Firefox's driver loses track of a tab's address on extension pages.
+
+export { until };
+
+export const addressOf = page => until(() => page.evaluate('location.href'));
+
+export const textOf = page => page.evaluate('document.body.innerText');
+
+export const untilText = (page, text) => until(async () => (await textOf(page)).includes(text), `the text "${text}"`);
+
+/** Does something that leaves the page, and waits for the next one, wherever that turns out to be. */
+export const untilReplaced = async (page, leave) => {
+    await page.evaluate('window.isEarlierPage = true');
+    // A stopped navigation rejects, or never settles.
+    Promise.resolve(leave()).catch(() => undefined);
+    await until(() => page.evaluate(`!window.isEarlierPage && location.href !== 'about:blank'`), 'the next page');
+};
+
+/** As if typed in the address bar. */
+export const navigate = (page, url) => untilReplaced(page, () => page.goto(url));
+
+const button = name => `[...document.querySelectorAll('button, [role=button]')].find(
+    each => (each.getAttribute('aria-label') ?? each.innerText).trim() === ${JSON.stringify(name)})`;
+
+export const isLocked = (page, name) => page.evaluate(`${button(name)}.getAttribute('aria-disabled') === 'true'`);
+
+/** Clicks where the button is, locked or not. */
+export const tap = async (page, name, options) => {
+    const { x, y, width, height } = await until(
+        () =>
+            page.evaluate(
+                `${button(name)}.scrollIntoView({ block: 'nearest' }), ${button(name)}.getBoundingClientRect().toJSON()`,
+            ),
+        `the button "${name}"`,
+    );
+    await page.mouse.click(x + width / 2, y + height / 2, options).catch(error =>
+        // A button that closes its tab leaves the click unanswered.
+        until(() => page.isClosed(), error.message),
+    );
+};
+
+/** Brings the tab to the front, waits for the button to unlock, and clicks it. */
+export const press = async (page, name, options) => {
+    await page.bringToFront();
+    await until(async () => !(await isLocked(page, name)), `the button "${name}" to unlock`);
+    await tap(page, name, options);
+};
+
+const SHOWN = `(() => {
+    const player = document.querySelector('[data-testid^=player-]');
+    return player ? 'player' : document.querySelector('h1')?.innerText;
+})()`;
+
+/** What the tab settles on: 'player', or the page's heading, which is 'Site' for the loopback server's pages. */
+export const shownIn = page => until(() => page.evaluate(SHOWN), 'a page with a player or a heading');
+
+export const untilShown = (page, shown) =>
+    until(async () => (await page.evaluate(SHOWN)) === shown, `"${shown}" to show`);

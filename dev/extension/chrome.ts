@@ -1,0 +1,4 @@
+import { chromiumEngine } from '../../extension/engines/chromiumEngine';
+import { startDevBackground } from './startDevBackground';
+
+startDevBackground(chromiumEngine);

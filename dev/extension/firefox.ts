@@ -1,0 +1,4 @@
+import { firefoxEngine } from '../../extension/engines/firefoxEngine';
+import { startDevBackground } from './startDevBackground';
+
+startDevBackground(firefoxEngine);

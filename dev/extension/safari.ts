@@ -1,0 +1,4 @@
+import { safariEngine } from '../../extension/engines/safariEngine';
+import { startDevBackground } from './startDevBackground';
+
+startDevBackground(safariEngine);

@@ -1,0 +1,20 @@
+/** Each is built from `extension/pages/<name>.tsx`. */
+export const PAGES = ['interruption', 'panic', 'firstRun', 'popup'] as const;
+export type PageName = (typeof PAGES)[number];
+
+export const pageFile = (page: PageName): string => `${page}.html`;
+export const pageUrl = (page: PageName): string => chrome.runtime.getURL(pageFile(page));
+
+/** Safari writes the extension's host in capitals in some places and not in others. */
+export const isOwnUrl = (url: string, file = ''): boolean =>
+    url.toLowerCase().startsWith(chrome.runtime.getURL(file).toLowerCase());
+
+export const isPage = (url: string, page: PageName): boolean => isOwnUrl(url, pageFile(page));
+
+export const FILES = {
+    background: 'background.js',
+    guard: 'guard.js',
+    listIndex: 'list/index.bin',
+    listRules: 'list/rules.json',
+    requestRules: 'list/requests.json',
+} as const;

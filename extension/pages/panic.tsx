@@ -1,0 +1,3 @@
+import { startInterruption } from './startInterruption';
+
+void startInterruption('panic');

@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+import { build as esbuild } from 'esbuild';
+import type { Rolldown } from 'vite';
+import { pageFile, PAGES } from '../../extension/files';
+import fontSources from '../../src/assets/fonts.json';
+import { fromRoot } from '../paths';
+import { reactNativeWebConfig } from '../web/viteConfig';
+import { fontFile, pageHtml } from './pageHtml';
+
+/** Contents by path inside the extension. */
+export type Files = Record<string, string | Uint8Array>;
+
+/** A background or content script, as one classic script. */
+export const bundleScript = async (entry: string): Promise<string> => {
+    const { outputFiles } = await esbuild({
+        entryPoints: [fromRoot(entry)],
+        bundle: true,
+        minify: true,
+        format: 'iife',
+        target: 'es2022',
+        write: false,
+    });
+    return outputFiles.map(file => file.text).join('');
+};
+
+/** The pages with their scripts, media and fonts. They are the same in every build. */
+export const bundlePages = async (): Promise<Files> => {
+    const vite = await import('vite');
+    const { output } = (await vite.build({
+        ...reactNativeWebConfig('production'),
+        root: fromRoot(),
+        publicDir: false,
+        build: {
+            write: false,
+            assetsInlineLimit: 0,
+            chunkSizeWarningLimit: 1000,
+            modulePreload: { polyfill: false },
+            rolldownOptions: {
+                // React's "use client" means nothing without a server.
+                checks: { moduleLevelDirective: false },
+                input: Object.fromEntries(PAGES.map(page => [page, fromRoot(`extension/pages/${page}.tsx`)])),
+                output: { entryFileNames: 'pages/[name].js', chunkFileNames: 'pages/[name]-[hash].js' },
+            },
+        },
+    })) as Rolldown.RolldownOutput;
+
+    return Object.fromEntries([
+        ...output.map(file => [file.fileName, file.type === 'chunk' ? file.code : file.source]),
+        ...PAGES.map(page => [pageFile(page), pageHtml(page, `pages/${page}.js`)]),
+        ...Object.entries(fontSources).map(([family, source]) => [
+            fontFile(family),
+            readFileSync(require.resolve(source)),
+        ]),
+    ]);
+};

@@ -1,0 +1,55 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import type { Page } from 'puppeteer-core';
+import type { Reply } from '../../../extension/messaging/channel';
+import type { Launched } from './launch';
+
+/** Polls until `read` gives something truthy. A page may be navigating, so a throw means "not yet". */
+export const until = async <Value>(
+    read: () => Value | Promise<Value>,
+    what = String(read),
+): Promise<NonNullable<Value>> => {
+    const deadline = performance.now() + 30_000;
+    let cause: unknown;
+    while (performance.now() < deadline) {
+        try {
+            const value = await read();
+            if (value) {
+                return value;
+            }
+        } catch (error) {
+            cause = error;
+        }
+        await pause(25);
+    }
+    throw new Error(`Gave up waiting for ${what}`, { cause });
+};
+
+export interface Remote {
+    /** A tab at the extension's origin, where `chrome.*` can be evaluated. */
+    page: Page;
+    /** Sends what a page's `channel.ask` would. */
+    ask(channel: string, message: string, input?: unknown): Promise<unknown>;
+}
+
+/** An empty page that the driver adds to its own copy of an extension. */
+export const REMOTE_PAGE = { file: 'remote.html', html: '<!doctype html><title>Remote</title>' };
+
+export const openRemote = async ({ browser, origin }: Launched): Promise<Remote> => {
+    const page = await browser.newPage();
+    // Firefox's driver reports no load for an extension's page.
+    page.goto(`${origin}/${REMOTE_PAGE.file}`).catch(() => undefined);
+    await until(() => page.evaluate('chrome.runtime.id'), 'the extension to start');
+    return {
+        page,
+        ask: async (channel, message, input) => {
+            const send = `chrome.runtime.sendMessage(${JSON.stringify({ channel, message, input })}).then(JSON.stringify)`;
+            const reply = JSON.parse(
+                String(await until(() => page.evaluate(send), `an answer to "${message}"`)),
+            ) as Reply;
+            if (reply.error !== undefined) {
+                throw new Error(reply.error);
+            }
+            return reply.value;
+        },
+    };
+};
