@@ -1,5 +1,6 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const { createNodeResolver, importX } = require('eslint-plugin-import-x');
+const globals = require('globals');
 
 const sourceFolders = names => names.map(name => `./${name}`);
 const limitTo = (target, allowed) => ({ target, from: './src', except: sourceFolders(allowed) });
@@ -69,5 +70,6 @@ module.exports = [
             ],
         },
     },
+    { files: ['__tests__/**'], languageOptions: { globals: { ...globals.browser, ...globals.node, chrome: false } } },
     { files: ['scripts/**', '__tests__/**'], rules: { 'no-console': 'off', 'no-bitwise': 'off' } },
 ];

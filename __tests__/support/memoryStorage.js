@@ -1,8 +1,1 @@
-/** A KeyValueStore over a Map that tests can read and damage. */
-export const memoryStorage = (values = new Map()) => ({
-    values,
-    getAllKeys: async () => [...values.keys()],
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    setMany: async entries => Object.entries(entries).forEach(([key, text]) => values.set(key, text)),
-    removeMany: async keys => keys.forEach(key => values.delete(key)),
-});
+export { memoryStorage } from '../../dev/memoryStorage';

@@ -10,5 +10,6 @@ export const reactNativeWebConfig = (mode: 'development' | 'production'): Inline
     logLevel: 'warn',
     define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+    build: { assetsInlineLimit: 0, rolldownOptions: { checks: { moduleLevelDirective: false } } },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
 });

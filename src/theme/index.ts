@@ -23,7 +23,7 @@ const night = createTheme({
     spacing: { none: 0, xs: 4, s: 10, m: 16, l: 20, xl: 28, xxl: 60 },
     borderRadii: { s: 5, m: 9, l: 16, pill: 999 },
     textVariants: {
-        defaults: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22, color: 'text' },
+        defaults: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22, color: 'text', maxWidth: '100%' },
         caption: { fontSize: 13, lineHeight: 18, color: 'muted' },
         label: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18, color: 'muted' },
         body: {},

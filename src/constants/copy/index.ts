@@ -12,6 +12,7 @@ import { protection } from './protection';
 import { settings } from './settings';
 import { styles } from './styles';
 import { transfer } from './transfer';
+import { visit } from './visit';
 
 /** The phone app's namespaces. An extension page picks only those it draws. */
 export const appCopy = {
@@ -29,4 +30,5 @@ export const appCopy = {
     settings,
     styles,
     transfer,
+    visit,
 };

@@ -1,1 +1,68 @@
-export const settings = {} as const;
+export const settings = {
+    title: 'Settings',
+    journey: 'Your journey',
+    quitDate: {
+        title: 'Quit date',
+        body: 'Your streak and calendar count from here.',
+        future: 'That day has not come yet. Pick today or earlier.',
+    },
+    timeZone: {
+        title: 'Time zone',
+        same: 'Your days are counted in {{account}} time, as on this phone. If you travel, Ebbline asks before it changes anything.',
+        differs: 'This phone is on {{device}} time. Your days are still counted in {{account}} time.',
+        use: 'Use {{device}}',
+        keep: 'Keep {{account}}',
+    },
+    reason: {
+        title: 'My reason',
+        unset: 'Your own words, shown as an interruption ends',
+        set: 'Shown as an interruption ends',
+        body: 'Write what you would want to hear at a weak moment. Both lines are optional.',
+        text: 'Why I am doing this',
+        textPlaceholder: 'I want my evenings back',
+        nextAction: 'What I will do instead',
+        nextActionPlaceholder: 'Leave the phone in the kitchen',
+        share: 'Show in browsers',
+        shareDetail: 'Anyone who uses a linked browser could read it',
+    },
+    app: 'Preferences',
+    notifications: {
+        title: 'Milestone notifications',
+        detail: 'Only a day count, and never at night',
+        refused: 'Notifications are turned off for Ebbline in your phone’s settings.',
+        openSettings: 'Open phone settings',
+        leaveOff: 'Leave off',
+    },
+    siteNames: {
+        title: 'Record site names',
+        on: 'New entries keep the site’s name, never the page',
+        off: 'New entries keep only the outcome',
+    },
+    appearance: { title: 'Appearance', dark: 'Dark', light: 'Light', system: 'Automatic' },
+    help: 'Help',
+    support: {
+        title: 'Contact support',
+        noMailApp: 'No mail app opened. You can write to {{address}}.',
+        notSetUp: 'This build has no support address',
+    },
+    about: {
+        title: 'Privacy and credits',
+        version: 'Version {{version}}',
+        privacy: 'What Ebbline knows',
+        credits: 'Credits',
+        creditsBody:
+            'Stoic passages are our own renderings of Marcus Aurelius, Epictetus and Seneca. Illustrations use Fluent Emoji by Microsoft (MIT). Icons are Lucide (ISC). The typefaces are Figtree and Newsreader (SIL Open Font License).',
+        care: 'Ebbline is a self-help tool for adults. It is not medical care and not a parental control.',
+    },
+    privacy: {
+        matching: {
+            title: 'Browsing stays on your device',
+            body: 'Sites are checked here, against a list inside the app.',
+        },
+        kept: {
+            title: 'Only the outcome and the site’s name',
+            body: 'Each interruption keeps its time, how it ended and the name, such as example.com. With an account and Pro these sync to our server. Pages and searches never do.',
+        },
+        ads: { title: 'No ads, no trackers', body: 'Nothing is sold, and no other user can see your records.' },
+    },
+} as const;

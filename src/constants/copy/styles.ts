@@ -1,1 +1,23 @@
-export const styles = {} as const;
+export const styles = {
+    title: 'Styles',
+    slot: 'Plays for',
+    slots: { blocked: 'Blocked sites', panic: 'Panic' },
+    style: 'Style',
+    names: { memes: 'Memes', stoic: 'Stoic', ick: 'The ick', surprise: 'Surprise' },
+    blurbs: {
+        memes: 'Mood-killing jokes',
+        stoic: 'Old, steady words',
+        ick: 'Think wet socks',
+        surprise: 'Any of the three',
+    },
+    tuning: 'How it plays',
+    duration: 'Duration',
+    durationDetail: 'Over all items',
+    items: 'Items',
+    delay: 'Countdown',
+    delayDetail: 'Before you can choose',
+    seconds: '{{count}} s',
+    sound: 'Sound',
+    preview: 'Preview',
+    locked: 'Your picks are saved and take effect with Pro. Until then, Panic plays Surprise with the standard timing.',
+} as const;

@@ -11,13 +11,15 @@ export interface StoredDocument<Value> {
     clear(): Promise<void>;
 }
 
+export const documentKey = (name: string): string => `documents/${name}.json`;
+
 export const openDocument = async <Value>(
     storage: KeyValueStore,
     name: string,
     schema: ZodType<Value>,
     initial: Value,
 ): Promise<StoredDocument<Value>> => {
-    const key = `documents/${name}.json`;
+    const key = documentKey(name);
     const inTurn = createInTurn();
     const readings = await readMirrored(storage, [key], (item): item is Value => schema.safeParse(item).success);
     let value = schema.safeParse(readings.get(key)?.items[0]).data ?? initial;

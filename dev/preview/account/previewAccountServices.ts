@@ -1,0 +1,3 @@
+import type { AccountServices } from '../../../src/types/account';
+
+export const previewAccountServices = (): AccountServices => ({});

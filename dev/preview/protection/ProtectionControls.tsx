@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const ProtectionControls: FC = () => null;
+
+export default ProtectionControls;

@@ -1,0 +1,88 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useContext, type FC, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH } from '../theme';
+import Box from './Box';
+import GlyphButton from './GlyphButton';
+import Text from './Text';
+
+interface PageProps {
+    /** Without a title there is no header. */
+    title?: string;
+    onBack?: () => void;
+    headerAction?: ReactNode;
+    /** Stays above the content, to choose what it shows. */
+    switcher?: ReactNode;
+    /** When this changes, the content starts again from its top. */
+    contentKey?: string;
+    /** Stays in reach below the content, and above the keyboard. */
+    footer?: ReactNode;
+    /** False for a page whose content is a list that scrolls, and pads, itself. */
+    scrolls?: boolean;
+    children: ReactNode;
+}
+
+const Page: FC<PageProps> = props => {
+    const { title, onBack, headerAction, switcher, contentKey, footer, scrolls = true, children } = props;
+    const { top, left, right, bottom } = useSafeAreaInsets();
+    const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+    const insets = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: aboveTabBar ? 0 : bottom };
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <Box flex={1} backgroundColor="background" style={insets}>
+                {title !== undefined && <Header title={title} onBack={onBack} headerAction={headerAction} />}
+                {switcher && (
+                    <Box paddingHorizontal="m" paddingVertical="s" style={styles.column}>
+                        {switcher}
+                    </Box>
+                )}
+                {scrolls ? (
+                    <ScrollView
+                        key={contentKey}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.grow}>
+                        <Box flexGrow={1} padding="m" paddingTop={switcher ? 'xs' : 'm'} gap="l" style={styles.column}>
+                            {children}
+                        </Box>
+                    </ScrollView>
+                ) : (
+                    <Box flex={1} style={styles.column}>
+                        {children}
+                    </Box>
+                )}
+                {footer && (
+                    <Box paddingHorizontal="m" paddingVertical="s" gap="xs" style={styles.column}>
+                        {footer}
+                    </Box>
+                )}
+            </Box>
+        </KeyboardAvoidingView>
+    );
+};
+
+const Header: FC<Pick<PageProps, 'title' | 'onBack' | 'headerAction'>> = ({ title, onBack, headerAction }) => {
+    const { t } = useTranslation();
+    return (
+        <Box borderBottomWidth={1} borderColor="border">
+            <Box paddingLeft={onBack ? 'xs' : 'm'} paddingRight="xs" style={[styles.column, styles.header]}>
+                {onBack && <GlyphButton glyph={ChevronLeft} label={t('back')} onPress={onBack} />}
+                <Text variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.4} style={styles.fill}>
+                    {title}
+                </Text>
+                {headerAction}
+            </Box>
+        </Box>
+    );
+};
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    grow: { flexGrow: 1 },
+    column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+    header: { minHeight: 60, flexDirection: 'row', alignItems: 'center' },
+});
+
+export default Page;

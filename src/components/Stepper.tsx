@@ -1,0 +1,52 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import Box from './Box';
+import Card from './Card';
+import GlyphButton from './GlyphButton';
+import Text from './Text';
+
+interface StepperProps {
+    title: string;
+    detail?: string;
+    value: number;
+    /** The value with its unit. */
+    text: string;
+    range: { min: number; max: number };
+    step?: number;
+    onChange: (value: number) => void;
+}
+
+const Stepper: FC<StepperProps> = ({ title, detail, value, text, range: { min, max }, step = 1, onChange }) => {
+    const { t } = useTranslation();
+    return (
+        <Card flexDirection="row" flexWrap="wrap" alignItems="center" gap="s" paddingVertical="s" paddingRight="s">
+            <Box flexGrow={1} flexShrink={1} flexBasis={105}>
+                <Text variant="strong">{title}</Text>
+                {detail !== undefined && <Text variant="caption">{detail}</Text>}
+            </Box>
+            <Box flexDirection="row" alignItems="center" backgroundColor="raised" borderRadius="m">
+                <GlyphButton
+                    glyph={Minus}
+                    label={t('less', { what: title })}
+                    disabled={value <= min}
+                    onPress={() => onChange(Math.max(min, value - step))}
+                />
+                <Box minWidth={44} alignItems="center">
+                    <Text variant="strong" aria-live="polite">
+                        {text}
+                    </Text>
+                </Box>
+                <GlyphButton
+                    glyph={Plus}
+                    label={t('more', { what: title })}
+                    disabled={value >= max}
+                    onPress={() => onChange(Math.min(max, value + step))}
+                />
+            </Box>
+        </Card>
+    );
+};
+
+export default Stepper;

@@ -1,0 +1,51 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SECOND } from '../core/days/units';
+import Box from './Box';
+import Card from './Card';
+import GlyphButton from './GlyphButton';
+import Text from './Text';
+
+interface ToastProps {
+    text: string;
+    /** A problem stays until it is dismissed. */
+    tone: 'neutral' | 'problem';
+    onDismiss: () => void;
+}
+
+const Toast: FC<ToastProps> = ({ text, tone, onDismiss }) => {
+    const { t } = useTranslation();
+    const { top } = useSafeAreaInsets();
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(text);
+        const timer = tone === 'neutral' ? setTimeout(onDismiss, 6 * SECOND) : undefined;
+        return () => clearTimeout(timer);
+    }, [text, tone, onDismiss]);
+
+    return (
+        <Card
+            backgroundColor="raised"
+            borderColor={tone === 'problem' ? 'coral' : 'outline'}
+            padding="xs"
+            paddingLeft="m"
+            marginTop="xs"
+            style={[styles.toast, { top }]}>
+            <Box flex={1} paddingVertical="xs">
+                <Text variant="strong" role="alert">
+                    {text}
+                </Text>
+            </Box>
+            <GlyphButton glyph={X} label={t('dismiss')} onPress={onDismiss} />
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    toast: { position: 'absolute', left: 10, right: 10, flexDirection: 'row', alignItems: 'center' },
+});
+
+export default Toast;

@@ -1,0 +1,35 @@
+import { ThemeProvider } from '@shopify/restyle';
+import { useCallback, type FC, type ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import Toast from '../components/Toast';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useOnBackground, useOnForeground } from '../hooks/useOnForeground';
+import { cameToForeground, flashDismissed, wentToBackground } from '../store/sessionSlice';
+import { themes } from '../theme';
+
+interface AppFrameProps {
+    children: ReactNode;
+}
+
+/** What surrounds every screen: the chosen theme, the status bar and passing messages. */
+const AppFrame: FC<AppFrameProps> = ({ children }) => {
+    const dispatch = useAppDispatch();
+    const appearance = useAppSelector(state => state.settings.appearance);
+    const flash = useAppSelector(state => state.session.flash);
+    const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+    const scheme = appearance === 'system' ? systemScheme : appearance;
+    const dismiss = useCallback(() => dispatch(flashDismissed()), [dispatch]);
+
+    useOnForeground(() => dispatch(cameToForeground()));
+    useOnBackground(() => dispatch(wentToBackground()));
+
+    return (
+        <ThemeProvider theme={themes[scheme]}>
+            <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+            {children}
+            {flash && <Toast {...flash} onDismiss={dismiss} />}
+        </ThemeProvider>
+    );
+};
+
+export default AppFrame;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const AccountPrompts: FC = () => null;
+
+export default AccountPrompts;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const AccountSection: FC = () => null;
+
+export default AccountSection;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const DataSection: FC = () => null;
+
+export default DataSection;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const SubscriptionNotice: FC = () => null;
+
+export default SubscriptionNotice;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const WelcomeScreen: FC = () => null;
+
+export default WelcomeScreen;

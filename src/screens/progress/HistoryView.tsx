@@ -1,0 +1,65 @@
+import { FlashList } from '@shopify/flash-list';
+import Eye from 'lucide-react-native/icons/eye';
+import List from 'lucide-react-native/icons/list';
+import { useMemo, useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import Box from '../../components/Box';
+import ConfirmPopup from '../../components/ConfirmPopup';
+import EmptyState from '../../components/EmptyState';
+import SwitchRow from '../../components/SwitchRow';
+import { newestFirst, type HistoryEntry } from '../../core/progress/history';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useReveal } from '../../hooks/useReveal';
+import { deleteFromHistory } from '../../store/edits';
+import { selectEvents, selectProfile, selectSlips } from '../../store/selectors';
+import HistoryRow from './HistoryRow';
+
+const HistoryView: FC = () => {
+    const { t } = useTranslation(['progress', 'common']);
+    const dispatch = useAppDispatch();
+    const events = useAppSelector(selectEvents);
+    const slips = useAppSelector(selectSlips);
+    const { timezone } = useAppSelector(selectProfile);
+    const entries = useMemo(() => newestFirst(events, slips), [events, slips]);
+    const [revealed, setRevealed] = useReveal();
+    const [toDelete, setToDelete] = useState<HistoryEntry | null>(null);
+
+    return (
+        <>
+            {entries.length === 0 ? (
+                <EmptyState glyph={List} title={t('history.empty')} body={t('history.emptyBody')} />
+            ) : (
+                <FlashList
+                    data={entries}
+                    keyExtractor={entry => entry.id}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                    ListHeaderComponent={
+                        <Box paddingHorizontal="m" paddingTop="xs" paddingBottom="l">
+                            <SwitchRow
+                                glyph={Eye}
+                                title={t('history.showDetails')}
+                                value={revealed}
+                                onChange={setRevealed}
+                            />
+                        </Box>
+                    }
+                    renderItem={({ item }) => (
+                        <HistoryRow entry={item} timeZone={timezone} revealed={revealed} onDelete={setToDelete} />
+                    )}
+                />
+            )}
+            {toDelete && (
+                <ConfirmPopup
+                    title={t('history.deleteTitle')}
+                    body={t(toDelete.type === 'slip' ? 'history.deleteSlip' : 'history.deleteEvent')}
+                    confirmLabel={t('common:delete')}
+                    variant="danger"
+                    onConfirm={() => dispatch(deleteFromHistory(toDelete))}
+                    onClose={() => setToDelete(null)}
+                />
+            )}
+        </>
+    );
+};
+
+export default HistoryView;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const ProtectionScreen: FC = () => null;
+
+export default ProtectionScreen;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const ProtectionSetup: FC = () => null;
+
+export default ProtectionSetup;

@@ -1,0 +1,5 @@
+import type { FC } from 'react';
+
+const ProtectionStrip: FC = () => null;
+
+export default ProtectionStrip;

@@ -1,0 +1,5 @@
+import ProtectionScreen from './ProtectionScreen';
+
+export type ProtectionRoutes = { BlockList: undefined };
+
+export const protectionScreens = { BlockList: ProtectionScreen };

@@ -1,0 +1,3 @@
+export const protectionSlices = [];
+
+export const protectionReducer = (state = {}) => state;

@@ -1,0 +1,24 @@
+import { createAction, type Reducer } from '@reduxjs/toolkit';
+import type { RecordOf, RecordType } from '../core/records/types';
+
+export type RecordsState = { readonly [Type in RecordType]: readonly RecordOf<Type>[] };
+
+const empty: RecordsState = {
+    profile: [],
+    preferences: [],
+    reason: [],
+    style: [],
+    rule: [],
+    suggestion: [],
+    event: [],
+    slip: [],
+    device: [],
+};
+
+export const RECORD_TYPES = Object.keys(empty) as RecordType[];
+
+export const recordsChanged = createAction<Partial<RecordsState>>('records/changed');
+
+// A read-only view of the record store. It skips Immer, which would walk the whole history on every save.
+export const recordsReducer: Reducer<RecordsState> = (state = empty, action) =>
+    recordsChanged.match(action) ? { ...state, ...action.payload } : state;
