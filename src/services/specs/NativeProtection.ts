@@ -52,7 +52,7 @@ export interface Spec extends TurboModule {
      * none, gives a paused app five minutes and returns to it. After 'unlock' it returns to the browser.
      */
     beginPass(interruptionId: string, domains: string[]): Promise<void>;
-    /** Ends a site's pass. */
+    /** Ends a site's pass. Android also wipes the web view's cookies, storage and cache. */
     endPass(): Promise<void>;
 
     /** The status, the queue or the waiting interruption changed. */

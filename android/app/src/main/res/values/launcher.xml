@@ -1,0 +1,3 @@
+<resources>
+    <color name="launcher_ground">#22252A</color>
+</resources>
