@@ -1,3 +1,10 @@
-export const protectionSlices = [];
+import { combineReducers } from '@reduxjs/toolkit';
+import * as z from 'zod';
+import { pendingChangeSchema } from '../../core/protection/coolingOff';
+import { createStoredSlice } from '../createStoredSlice';
 
-export const protectionReducer = (state = {}) => state;
+export const pendingChanges = createStoredSlice('pendingChanges', z.array(pendingChangeSchema), []);
+
+export const protectionSlices = [pendingChanges];
+
+export const protectionReducer = combineReducers({ pending: pendingChanges.reducer });
