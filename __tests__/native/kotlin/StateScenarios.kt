@@ -81,6 +81,17 @@ class StateScenarios : World() {
         expect(LayerState.PERMISSION_NEEDED to false, restarted().filter.run { state to shouldRun })
     }
 
+    fun `a listener that stops the filter on every change is not called for ever`() {
+        protection.filter.running = true
+        var changes = 0
+        protection.listeners.add {
+            changes++
+            protection.filter.running = false
+        }
+        protection.filter.turnOff()
+        expect(2, changes)
+    }
+
     fun `the filter lifts when Pro ends and resumes with it`() {
         protection.filter.turnOn()
         clock.pass(30 * DAY)
