@@ -1,7 +1,11 @@
 import { useEffect, useRef, type CSSProperties, type FC, type RefObject } from 'react';
+import type { MediaAsset } from '../../src/core/player/content';
 import type { Media, PictureProps, SoundProps, VideoProps } from '../../src/types/media';
 
-const usePlayback = <Element extends HTMLMediaElement>(playing: boolean): RefObject<Element | null> => {
+const usePlayback = <Element extends HTMLMediaElement>(
+    asset: MediaAsset,
+    playing: boolean,
+): RefObject<Element | null> => {
     const ref = useRef<Element>(null);
     useEffect(() => {
         const element = ref.current;
@@ -18,7 +22,7 @@ const usePlayback = <Element extends HTMLMediaElement>(playing: boolean): RefObj
             listening.abort();
             element.pause();
         };
-    }, [playing]);
+    }, [asset, playing]);
     return ref;
 };
 
@@ -27,7 +31,7 @@ const Picture: FC<PictureProps> = ({ asset, onError }) => (
 );
 
 const Video: FC<VideoProps> = ({ asset, playing, onError }) => {
-    const ref = usePlayback<HTMLVideoElement>(playing);
+    const ref = usePlayback<HTMLVideoElement>(asset, playing);
     return (
         <video
             ref={ref}
@@ -46,7 +50,7 @@ const Video: FC<VideoProps> = ({ asset, playing, onError }) => {
 };
 
 const Sound: FC<SoundProps> = ({ asset, playing }) => {
-    const ref = usePlayback<HTMLAudioElement>(playing);
+    const ref = usePlayback<HTMLAudioElement>(asset, playing);
     return <audio ref={ref} src={String(asset)} loop />;
 };
 

@@ -1,6 +1,7 @@
 import type { ContentItem, TextItem } from '../../core/player/content';
 import type { ContentStyle } from '../../core/records/vocabulary';
 import ick from './ick.json';
+import { MEDIA_ITEMS } from './mediaItems';
 import memes from './memes.json';
 import stoic from './stoic.json';
 
@@ -11,4 +12,5 @@ export const CATALOGUE: readonly ContentItem[] = [
     ...textItems('stoic', stoic),
     ...textItems('memes', memes),
     ...textItems('ick', ick),
+    ...MEDIA_ITEMS,
 ];

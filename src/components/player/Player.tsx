@@ -123,11 +123,7 @@ const Player: FC<PlayerProps> = ({
                     onOneMoreMinute={() => dispatch({ type: 'minuteAdded' })}
                 />
                 {tuning.soundOn && (
-                    <Sound
-                        asset={SOUNDS[scene.kind === 'item' ? style : 'stoic']}
-                        playing={live && !muted}
-                        key={scene.kind}
-                    />
+                    <Sound asset={SOUNDS[scene.kind === 'item' ? style : 'stoic']} playing={live && !muted} />
                 )}
             </>
         );
