@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type { CompiledList } from './compile';
 import type { Skipped } from './sources';
 
 const EXPLANATIONS: Record<Skipped['problem'], string> = {
@@ -24,6 +25,11 @@ export const reportSkipped = (skipped: Skipped[]): void =>
     skipped.forEach(({ file, line, text, problem }) =>
         console.error(`${file}:${line}: skipped ${JSON.stringify(text.slice(0, 100))}: ${EXPLANATIONS[problem]}`),
     );
+
+export const reportCompiled = ({ rules, skipped }: CompiledList): void => {
+    reportSkipped(skipped);
+    console.log(`Compiled the block list of ${rules.date}: ${rules.size.toLocaleString('en')} domains.`);
+};
 
 /** npm runs scripts in the project's root, but people give paths from where they stand. */
 export const fromCaller = (file: string): string => path.resolve(process.env.INIT_CWD ?? '', file);

@@ -4,7 +4,7 @@ import { buildDomainIndex } from '../../src/core/matching/domainIndex';
 import { SEARCH_ENGINES } from '../../src/core/matching/safeSearch';
 import { chromiumLayers, type Layer, safariLayers } from './browserLayers';
 import { PUBLIC_FOLDER, writeWhole } from './folders';
-import { hostPattern } from './hostPattern';
+import { hostPatterns } from './hostPatterns';
 import { readSources, type Skipped, type Sources } from './sources';
 
 export interface CompileOptions {
@@ -30,7 +30,7 @@ const listRules = ({ listed, date, neverBlock, adultTlds, nameLayers }: Sources)
     date,
     neverBlock,
     adultTlds,
-    nameRules: nameLayers.map(({ cause, rules }) => ({ cause, pattern: hostPattern(rules) })),
+    nameRules: nameLayers.flatMap(hostPatterns),
     safeSearchHosts: Object.fromEntries(
         SEARCH_ENGINES.flatMap(({ domains, forcedHost }) =>
             domains.flatMap(domain => [domain, `www.${domain}`]).map(host => [host, forcedHost]),

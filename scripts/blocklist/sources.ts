@@ -36,8 +36,8 @@ const textFilesIn = (folder: string): string[] =>
         .sort()
         .map(name => path.join(folder, name));
 
-// These files hold bare suffixes such as `gov.uk`, which a list of sites must not.
-const readNames = (file: string): string[] => readText(file).replace(/#.*/g, '').match(/\S+/g) ?? [];
+/** Reads names as they stand, so bare suffixes such as `gov.uk` pass, which a list of sites must not hold. */
+export const readNames = (file: string): string[] => readText(file).replace(/#.*/g, '').match(/\S+/g) ?? [];
 
 const readNeverBlock = (): string[] => [...new Set(textFilesIn(own('never-block')).flatMap(readNames))];
 

@@ -1,4 +1,4 @@
-import { asciiHost, readableDomain, visibleText } from './host';
+import { asciiHost, PUNYCODE_MARK, readableDomain, visibleText } from './host';
 import { isRegistrySuffix } from './registrable';
 
 export type DomainProblem =
@@ -41,7 +41,7 @@ const labelProblem = (label: string): DomainProblem | undefined => {
     if (label.startsWith('-') || label.endsWith('-')) {
         return 'edge-hyphen';
     }
-    return label.startsWith('xn--') && !isSoundPunycode(label) ? 'bad-punycode' : undefined;
+    return label.startsWith(PUNYCODE_MARK) && !isSoundPunycode(label) ? 'bad-punycode' : undefined;
 };
 
 const domainProblem = (domain: string, typed: string): DomainProblem | undefined => {

@@ -1,5 +1,7 @@
 import punycode from 'punycode/punycode.js';
 
+export const PUNYCODE_MARK = 'xn--';
+
 const WEB_URL = /^(?:https?|wss?):\/\/(?:[^/\\?#]*@)?([^/\\?#:[]*)/i;
 const NON_ASCII = /[\u0080-\uffff]/;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;

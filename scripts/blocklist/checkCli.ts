@@ -1,0 +1,21 @@
+import { readFileSync } from 'node:fs';
+import { createMatcher, NO_USER_RULES } from '../../src/core/matching/matcher';
+import { fromCaller, runCommand } from './cli';
+import { openShippedList } from './shippedList';
+
+void runCommand(() => {
+    const files = process.argv.slice(2);
+    if (files.length === 0) {
+        throw new Error('Name a file that has one host on each line: npm run -s blocklist:check -- FILE');
+    }
+    const hosts = files
+        .flatMap(file => readFileSync(fromCaller(file), 'utf8').split(/[\r\n]+/))
+        .map(line => line.replace(/(^|\s)#.*/, '').trim())
+        .filter(Boolean);
+
+    const { matchUrl } = createMatcher(openShippedList(), NO_USER_RULES);
+    const isBlocked = (host: string) => matchUrl(host.includes('://') ? host : `https://${host}`).blocked;
+    if (hosts.length > 0) {
+        console.log(hosts.map(host => `${host}\t${isBlocked(host) ? 'blocked' : 'allowed'}`).join('\n'));
+    }
+});
