@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -19,14 +20,15 @@ import { startLoopbackResolver } from '../support/loopbackResolver';
 
 // The built-in list, with names merged in as a release merges a public list.
 const merged = syntheticDomains(20_000);
-let folder, list, kotlin;
+const folder = path.join(tmpdir(), `ebbline-kotlin-${randomUUID()}`);
+const kotlin = openKotlin(folder);
+let list;
 
 beforeAll(() => {
-    folder = mkdtempSync(path.join(tmpdir(), 'ebbline-kotlin-'));
-    kotlin = openKotlin(folder);
+    mkdirSync(folder);
     writeFileSync(path.join(folder, 'merged.txt'), merged.join('\n'));
     list = compileBlockList({ extraFiles: [path.join(folder, 'merged.txt')], outFolder: folder });
-}, 600_000);
+});
 
 afterAll(() => rmSync(folder, { recursive: true }));
 
