@@ -13,8 +13,8 @@ void runCommand(() => {
         .map(line => line.replace(/(^|\s)#.*/, '').trim())
         .filter(Boolean);
 
-    const { matchUrl } = createMatcher(openShippedList(), NO_USER_RULES);
-    const isBlocked = (host: string) => matchUrl(host.includes('://') ? host : `https://${host}`).blocked;
+    const { blocksUrl } = createMatcher(openShippedList(), NO_USER_RULES);
+    const isBlocked = (host: string) => blocksUrl(host.includes('://') ? host : `https://${host}`);
     if (hosts.length > 0) {
         console.log(hosts.map(host => `${host}\t${isBlocked(host) ? 'blocked' : 'allowed'}`).join('\n'));
     }

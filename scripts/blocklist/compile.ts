@@ -4,7 +4,7 @@ import { buildDomainIndex } from '../../src/core/matching/domainIndex';
 import { SEARCH_ENGINES } from '../../src/core/matching/safeSearch';
 import { chromiumLayers, type Layer, safariLayers } from './browserLayers';
 import { PUBLIC_FOLDER, writeWhole } from './folders';
-import { hostPatterns } from './hostPatterns';
+import { hintPattern, hostPatterns } from './hostPatterns';
 import { readSources, type Skipped, type Sources } from './sources';
 
 export interface CompileOptions {
@@ -24,12 +24,14 @@ export interface CompiledList {
     skipped: Skipped[];
 }
 
-const listRules = ({ listed, date, neverBlock, adultTlds, nameLayers }: Sources): ListRules => ({
+const listRules = ({ listed, date, credits, neverBlock, adultTlds, nameLayers }: Sources): ListRules => ({
     version: LIST_RULES_VERSION,
     size: listed.length,
     date,
+    credits,
     neverBlock,
     adultTlds,
+    nameHint: hintPattern(nameLayers),
     nameRules: nameLayers.flatMap(hostPatterns),
     safeSearchHosts: Object.fromEntries(
         SEARCH_ENGINES.flatMap(({ domains, forcedHost }) =>

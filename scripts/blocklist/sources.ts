@@ -2,8 +2,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { type ListEntry, type ListProblem, parseListText } from '../../src/core/domains/listText';
 import { registrableDomain } from '../../src/core/domains/registrable';
-import { NAME_CAUSES } from '../../src/core/matching/builtInList';
 import { domainSet } from '../../src/core/matching/domainSet';
+import { NAME_CAUSES } from '../../src/core/matching/nameReader';
 import { LIST_FOLDER } from './folders';
 import { type NameLayer, parseNameRules } from './nameRules';
 
@@ -16,6 +16,7 @@ export interface Skipped {
 
 export interface Sources {
     date: string;
+    credits: string[];
     /** Best known first, with no name that a listed parent domain already covers. */
     listed: string[];
     neverBlock: string[];
@@ -25,6 +26,7 @@ export interface Sources {
 }
 
 const DATE_LINE = /^# Updated: (\d{4}-\d\d-\d\d)$/m;
+const CREDIT_LINES = /(?<=^# Credit: ).*/gm;
 
 const own = (name: string): string => path.join(LIST_FOLDER, name);
 
@@ -102,10 +104,15 @@ export const readSources = (publicFolder: string, extraFiles: readonly string[])
     const readList = siteListReader();
     const lists = [...textFilesIn(own('sites')), ...textFilesIn(publicFolder), ...extraFiles].map(file => {
         const text = readText(file);
-        return { ...readList(file, text), date: DATE_LINE.exec(text)?.[1] ?? '' };
+        return {
+            ...readList(file, text),
+            date: DATE_LINE.exec(text)?.[1] ?? '',
+            credits: text.match(CREDIT_LINES) ?? [],
+        };
     });
     return {
         date: lists.reduce((newest, { date }) => (date > newest ? date : newest), ''),
+        credits: lists.flatMap(list => list.credits),
         listed: withoutCovered(lists.flatMap(list => list.domains)),
         neverBlock: readNeverBlock(),
         adultTlds: readNames(own('adult-tlds.txt')),

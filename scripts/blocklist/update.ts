@@ -48,16 +48,12 @@ export const updatePublicList = async (
         throw new Error(`it shrank from ${sizeBefore} names to ${names.length}; delete ${copy} to accept that`);
     }
 
-    const heading = [
-        `# Updated: ${today}`,
-        `# Source: ${credit ?? (isUrl(address) ? address : path.basename(address))}`,
-        ...new Set(
-            text
-                .trimStart()
-                .match(CREDIT_COMMENT)
-                ?.map(line => `# > ${line.slice(1).trim()}`),
-        ),
-    ];
+    const notices = text.trimStart().match(CREDIT_COMMENT) ?? [];
+    const credits = new Set([
+        credit ?? (isUrl(address) ? address : path.basename(address)),
+        ...notices.map(comment => comment.slice(1).trim()),
+    ]);
+    const heading = [`# Updated: ${today}`, ...[...credits].map(line => `# Credit: ${line}`)];
     writeWhole(copy, [...heading, ...names, ''].join('\n'));
     return { size: names.length, skipped };
 };

@@ -12,7 +12,7 @@ const AFTER = '[^/@]*/';
 
 /** The RE2 instructions that fit in Chromium's 2 KB a rule, beside those of BEFORE and AFTER. */
 const INSTRUCTION_BUDGET = 80;
-const SYMBOL_INSTRUCTIONS: Record<string, number> = { _: 3, '~': 4, '+': 2, '*': 6 };
+const SYMBOL_INSTRUCTIONS: Record<string, number> = { _: 3, '~': 4 };
 
 const instructions = (choices: string[]): number =>
     [...choices.join('|')].reduce((sum, symbol) => sum + (SYMBOL_INSTRUCTIONS[symbol] ?? 1), 0);
@@ -52,7 +52,7 @@ const partPattern = (choices: string[]): string => {
 
 const conditions = ({ start, parts }: NameRule, cut: (parts: string[][]) => string[][][]): UrlCondition[] =>
     // `||` anchors plain text to the start of a label, which spares one of the few regular expressions allowed.
-    start === '.' && !/[_~+*]/.test(parts.join())
+    start === '.' && !/[_~]/.test(parts.join())
         ? spellings(parts).map(text => ({ urlFilter: `||${text}` }))
         : cut(parts).map(piece => ({
               regexFilter: BEFORE[start] + piece.map(partPattern).join('') + AFTER,

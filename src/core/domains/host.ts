@@ -3,6 +3,8 @@ import punycode from 'punycode/punycode.js';
 export const PUNYCODE_MARK = 'xn--';
 
 const WEB_URL = /^(?:https?|wss?):\/\/(?:[^/\\?#]*@)?([^/\\?#:[]*)/i;
+// Nearly every URL from a browser has this form, and its host needs no cleaning.
+const PLAIN_URL = /^https?:\/\/([a-z0-9.-]*[a-z])\//;
 const NON_ASCII = /[\u0080-\uffff]/;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
@@ -16,7 +18,8 @@ export const asciiHost = (name: string): string => {
 };
 
 /** Null unless the URL is a web or WebSocket address that names a host. */
-export const hostOfUrl = (url: string): string | null => asciiHost(WEB_URL.exec(url)?.[1] ?? '') || null;
+export const hostOfUrl = (url: string): string | null =>
+    PLAIN_URL.exec(url)?.[1] ?? (asciiHost(WEB_URL.exec(url)?.[1] ?? '') || null);
 
 /** A stored domain as people read it: `bücher.example` for `xn--bcher-kva.example`. Broken punycode stays as it is. */
 export const readableDomain = (domain: string): string => {

@@ -23,6 +23,8 @@ export interface Verdict {
 export interface Matcher {
     matchUrl(url: string): Verdict;
     matchHost(host: string): Verdict;
+    /** `matchUrl(url).blocked` without the cost of finding the domain, for checks on every request. */
+    blocksUrl(url: string): boolean;
 }
 
 export const NO_USER_RULES: UserRules = { block: [], allow: [], categoryOn: true };
@@ -60,5 +62,6 @@ export const createMatcher = (builtIn: BuiltInList, { block, allow, categoryOn }
     return {
         matchUrl: url => judge(hostOfUrl(url) ?? ''),
         matchHost: host => judge(asciiHost(host)),
+        blocksUrl: url => blocks(causeFor(unwrapTranslator(hostOfUrl(url) ?? ''))),
     };
 };
