@@ -1,6 +1,6 @@
 import { sampleHistory } from '../../dev/seed/sampleHistory';
 import { setUpPhones } from '../support/phone';
-import { aProfile } from '../support/records';
+import { aProfile, aReason, aStyle } from '../support/records';
 import { expectFinished } from '../support/screenAudit';
 
 const openPhone = setUpPhones();
@@ -31,6 +31,20 @@ describe.each(['dark', 'light'])('in the %s theme', appearance => {
         await visit(phone, 'reason', ['My reason'], 'Show in browsers');
         await visit(phone, 'quit-date', ['Cancel', 'Quit date'], 'Save');
         await visit(phone, 'about', ['Cancel', 'Privacy and credits'], 'Credits');
+    });
+
+    test.each(['stoic', 'memes', 'ick'])('the %s player is accessible and fits a small phone', async style => {
+        const phone = await openPhone({
+            pro: true,
+            settings: { appearance },
+            records: [aStyle('panic', { style }), aReason()],
+        });
+        await phone.page.emulateMediaFeatures([{ name: 'prefers-reduced-motion', value: 'reduce' }]);
+        await phone.holdTime();
+        await visit(phone, `player-${style}`, ['Panic'], /^You can choose in/);
+        await phone.pass(30_000);
+        await visit(phone, `player-${style}-choice`, [], 'One more minute');
+        await visit(phone, `player-${style}-done`, ["I'm good"], 'Done');
     });
 
     test('onboarding and the empty states are accessible and fit a small phone', async () => {

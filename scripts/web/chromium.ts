@@ -6,6 +6,9 @@ const MAC_APPS = ['Chromium', 'Google Chrome'].map(name => `/Applications/${name
 
 export const CHROMIUM_MISSING = 'Chromium was not found: install it, or set CHROMIUM_PATH.';
 
+// Chromium refuses to start its sandbox as root.
+export const SANDBOX_ARGS = process.getuid?.() === 0 ? ['--no-sandbox'] : [];
+
 export const findChromium = (): string | undefined =>
     process.env.CHROMIUM_PATH ??
     NAMES_ON_PATH.map(name => which.sync(name, { nothrow: true })).find(found => found !== null) ??
@@ -22,8 +25,7 @@ export const sealedChromium = (port: number): { executablePath: string; pipe: tr
         '--no-proxy-server',
         '--disable-quic',
         '--disable-component-update',
-        // Chromium refuses to start its sandbox as root.
-        ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
+        ...SANDBOX_ARGS,
     ];
     return { executablePath, pipe: true, args };
 };

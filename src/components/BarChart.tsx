@@ -41,7 +41,7 @@ const BarChart: FC<BarChartProps> = ({ bars, axis }) => {
                         key={index}
                         variant="caption"
                         maxFontSizeMultiplier={1.2}
-                        style={axis.length === bars.length && styles.underBar}>
+                        style={axis.length === bars.length ? styles.underBar : styles.spread}>
                         {label}
                     </Text>
                 ))}
@@ -53,6 +53,7 @@ const BarChart: FC<BarChartProps> = ({ bars, axis }) => {
 const styles = StyleSheet.create({
     plot: { minHeight: PLOT_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', borderBottomWidth: 1 },
     bar: { width: '68%', maxWidth: 40 },
+    spread: { flexShrink: 1 },
     underBar: { flex: 1, textAlign: 'center' },
 });
 

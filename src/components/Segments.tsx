@@ -23,7 +23,7 @@ const Segments = <Value extends string | number>(props: SegmentsProps<Value>): R
                     role="radio"
                     aria-checked={chosen}
                     onPress={() => props.onChange(option)}
-                    style={styles.segment}>
+                    style={[styles.segment, { minWidth: `${Math.floor(100 / props.options.length)}%` }]}>
                     <Box
                         backgroundColor={chosen ? 'blue' : 'transparent'}
                         borderRadius="s"

@@ -31,7 +31,7 @@ const night = createTheme({
         lead: { fontSize: 17, lineHeight: 25 },
         heading: { fontFamily: fonts.strong, fontSize: 17, lineHeight: 23 },
         title: { fontFamily: fonts.heavy, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
-        display: { fontFamily: fonts.heavy, fontSize: 72, lineHeight: 78, letterSpacing: -2 },
+        display: { fontFamily: fonts.heavy, fontSize: 88, lineHeight: 92, letterSpacing: -2 },
     },
 });
 

@@ -27,7 +27,7 @@ export const formatInstant = (instant: number, timeZone: string, shape: Shape): 
 
 export const formatDay = (day: CalendarDay, shape: Shape): string => formatWallTime(day * DAY, shape);
 
-export const formatHour = (hour: number): string => formatWallTime(hour * HOUR, 'hour');
+export const formatHour = (hour: number): string => formatWallTime(hour * HOUR, 'hour').replace(' ', '\u00A0');
 
 const A_MONDAY: CalendarDay = 4;
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { mergeRecord } from '../records/merge';
+import { isHistory, mergeRecord } from '../records/merge';
 import { syncedRecordSchema } from '../records/schemas';
 import type { RecordOf, RecordType, SyncedRecord } from '../records/types';
 import { CHUNK_PREFIX, ChunkSet, typeOfChunk, type Entry } from './chunkSet';
@@ -52,11 +52,23 @@ export const openRecordStore = async (storage: KeyValueStore): Promise<RecordSto
     readings.forEach(({ items }, name) => setOf(typeOfChunk(name)).place(name, items));
     let damagedCopies = (await ownKeys()).filter(isDamagedCopy).length;
 
+    // A damaged copy may still hold the site or note being erased. Its key stays, so the count of them never falls.
+    const blankDamagedCopies = async (type: RecordType) => {
+        const keys = keysUnder(await storage.getAllKeys(), CHUNK_PREFIX + type).filter(isDamagedCopy);
+        await storage.setMany(Object.fromEntries(keys.map(key => [key, ''])));
+    };
+
     const transact: RecordStore['transact'] = decide =>
         inTurn(async () => {
             const entries = decide();
             const types = [...new Set(entries.map(entry => entry.record.type))];
             const chunks = types.flatMap(type => setOf(type).plan(entries.filter(entry => entry.record.type === type)));
+            if (damagedCopies > 0) {
+                const erasing = entries
+                    .map(entry => entry.record)
+                    .filter(record => isHistory(record) && record.deleted);
+                await Promise.all([...new Set(erasing.map(record => record.type))].map(blankDamagedCopies));
+            }
             if (chunks.length > 0) {
                 // Memory changes only after the write, so nothing is shown that a kill could take back.
                 await writeMirrored(storage, chunks);

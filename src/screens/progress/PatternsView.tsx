@@ -65,7 +65,7 @@ const ByHour: FC<Patterns> = ({ byHour }) => {
     }));
     return (
         <Finding title={t('patterns.byHour')} summary={summary}>
-            <BarChart bars={bars} axis={[0, 6, 12, 18, 24].map(formatHour)} />
+            <BarChart bars={bars} axis={[0, 12, 24].map(formatHour)} />
         </Finding>
     );
 };
