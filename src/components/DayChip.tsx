@@ -27,7 +27,7 @@ const DayChip: FC<DayChipProps> = ({ state, today, number }) => {
                 borderStyle={state === 'slipped' ? 'dashed' : 'solid'}
                 style={styles.chip}>
                 {number !== undefined && (
-                    <Text variant="label" color={ink} maxFontSizeMultiplier={1.2}>
+                    <Text variant="label" color={ink} maxFontSizeMultiplier={1.2} style={styles.number}>
                         {number}
                     </Text>
                 )}
@@ -46,6 +46,8 @@ const looks: Record<DayState, { fill: Hue; edge: Hue; ink: Hue }> = {
 const styles = StyleSheet.create({
     ring: { width: '100%', maxWidth: 44, aspectRatio: 1, borderWidth: 2, padding: 2 },
     key: { width: 22 },
+    // Wider than a small phone's chip, so that two enlarged digits never wrap.
+    number: { minWidth: 30, textAlign: 'center' },
     chip: { flex: 1, borderWidth: 1.5, alignItems: 'center', justifyContent: 'center' },
 });
 
