@@ -3,6 +3,7 @@ import puppeteer from 'puppeteer-core';
 import which from 'which';
 import { CONTENT_STYLES, type ContentStyle } from '../../src/core/records/vocabulary';
 import { fromRoot } from '../paths';
+import { runCommand } from '../runCommand';
 import { sealedChromium } from '../web/chromium';
 import { encodeSound } from './encode';
 import { writeItemList, type DescribedScene } from './itemList';
@@ -61,7 +62,4 @@ const main = async (): Promise<void> => {
     removeLeftovers();
 };
 
-main().catch((error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-});
+runCommand(main);

@@ -29,7 +29,7 @@ export const stageScene = async (page: Page, scene: Scene): Promise<string> => {
             const { parentElement, textContent } = walker.currentNode;
             found.push([parentElement?.dataset.speaker, textContent].filter(Boolean).join(': '));
         }
-        return found;
+        return found.filter(text => text.trim());
     }, scene.markup);
     return [scene.shows, ...words].map(sentence => (/[.?]$/.test(sentence) ? sentence : `${sentence}.`)).join(' ');
 };

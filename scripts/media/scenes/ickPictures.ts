@@ -145,7 +145,7 @@ export const ickPictures: Scene[] = [
                 ),
                 line('M68 42c9-5 6 9 13 5s3 7 9 6', HAIR, 0.4),
             ],
-            'Somebody’s plaster. It is following you round the pool.',
+            'A plaster in the pool. It is following you.',
         ),
     },
     {
@@ -180,7 +180,7 @@ export const ickPictures: Scene[] = [
                 specks(76, 64, 8, 3, 8, '#E3B07A', 1.4),
                 whiff(50, 18),
             ],
-            'A hot bus, with the windows shut. He is peeling a third egg.',
+            'A hot bus. No windows open. He is peeling a third egg.',
         ),
     },
     {

@@ -56,7 +56,7 @@ export const memeScreens: Scene[] = [
         shows: 'An incoming call with two green buttons',
         markup: call(
             [ground('#FFD9A8'), emoji('brick', 50, 96, 110), emoji('old-man-default', 54, 74, 128, { turn: 10 })],
-            'Uncle Keith',
+            'Your uncle',
             'Has 400 photos of the new patio',
             ['Accept', 'Also accept'],
             false,
@@ -122,7 +122,7 @@ export const memeScreens: Scene[] = [
         ),
     },
     {
-        id: 'gordon',
+        id: 'potato-profile',
         shows: 'The dating profile of a sprouting potato',
         markup: profile(
             [
@@ -133,13 +133,13 @@ export const memeScreens: Scene[] = [
                 line('M46 16q-7-4-4-11M54 16q1-7 9-9M62 36q9-1 9-10', '#EDE6C0', 1.6),
                 potato(50, 33, 42),
             ],
-            'Gordon, 54',
+            'Potato, 54',
             '2 metres away, in your cupboard',
             'Ready to put down roots. Have already started.',
         ),
     },
     {
-        id: 'brenda',
+        id: 'tortoise-profile',
         shows: 'The dating profile of a tortoise in a sun hat',
         markup: profile(
             [
@@ -148,7 +148,7 @@ export const memeScreens: Scene[] = [
                 emoji('turtle', 50, 27, 52),
                 emoji('womans-hat', 32, 19, 21, { turn: -10 }),
             ],
-            'Brenda, 187',
+            'Tortoise, 187',
             '40 metres away (three days)',
             'Taking things slowly. Just got out of a long-term hedge.',
         ),
@@ -294,7 +294,7 @@ export const memeScreens: Scene[] = [
         id: 'meeting',
         shows: 'A video meeting of a cow, the top of a bald head, a llama and a printer',
         markup: meeting('This urge could have been an email', [
-            ['Sue (on moot)', [meadow(56), emoji('cow-face', 50, 50, 58)]],
+            ['Finance (on moot)', [meadow(56), emoji('cow-face', 50, 50, 58)]],
             ['Grandad', [ground('#E8D9C0'), disc(84, 14, 9, '#FFF8D8'), emoji('old-man-default', 50, 78, 124)]],
             [
                 'Legal',

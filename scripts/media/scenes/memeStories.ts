@@ -114,7 +114,7 @@ export const memeStories: Scene[] = [
                 emoji('mobile-phone', 24, 55, 11, { turn: 75 }),
             ],
             'Restraint',
-            'He has not touched his phone all day. He cannot reach it.',
+            'No screen time all day. He cannot reach it.',
         ),
     },
     {
@@ -160,7 +160,7 @@ export const memeStories: Scene[] = [
                 emoji('luggage', 62, 50, 19),
             ],
             'Boundaries',
-            'He crossed it. He had his reasons. Please stop asking.',
+            'He had his reasons for crossing. Please stop asking.',
         ),
     },
     {
@@ -251,7 +251,7 @@ export const memeStories: Scene[] = [
         markup: comic(
             ['Frog', 'frog'],
             ['Worm', 'worm'],
-            ['Where do you hold your stress?', 'In my neck.', 'And where does the neck end?', 'It doesn’t, Susan.'],
+            ['Where do you hold your stress?', 'In my neck.', 'And where does the neck end?', 'It doesn’t, doctor.'],
         ),
     },
     {

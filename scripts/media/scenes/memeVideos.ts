@@ -30,8 +30,8 @@ export const memeVideos: Scene[] = [
                     'linear',
                 ),
             ],
-            'Your excitement is out for delivery with Clive.',
-            'Clive has forgotten the parcel.',
+            'Your excitement is out for delivery.',
+            'Your driver has forgotten the parcel.',
         ),
     },
     {

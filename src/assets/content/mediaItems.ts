@@ -11,8 +11,8 @@ import memesMoose from './media/memes-moose.webp';
 import memesCyan from './media/memes-cyan.webp';
 import memesCrab from './media/memes-crab.webp';
 import memesRaisins from './media/memes-raisins.webp';
-import memesGordon from './media/memes-gordon.webp';
-import memesBrenda from './media/memes-brenda.webp';
+import memesPotatoProfile from './media/memes-potato-profile.webp';
+import memesTortoiseProfile from './media/memes-tortoise-profile.webp';
 import memesNormalMan from './media/memes-normal-man.webp';
 import memesOutside from './media/memes-outside.webp';
 import memesWindow from './media/memes-window.webp';
@@ -106,7 +106,7 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'memes-patio',
         style: 'memes',
         type: 'image',
-        body: 'An incoming call with two green buttons. Uncle Keith. Has 400 photos of the new patio. Accept. Also accept.',
+        body: 'An incoming call with two green buttons. Your uncle. Has 400 photos of the new patio. Accept. Also accept.',
         mediaAsset: memesPatio,
     },
     {
@@ -152,18 +152,18 @@ export const MEDIA_ITEMS: MediaItem[] = [
         mediaAsset: memesRaisins,
     },
     {
-        id: 'memes-gordon',
+        id: 'memes-potato-profile',
         style: 'memes',
         type: 'image',
-        body: 'The dating profile of a sprouting potato. Gordon, 54. 2 metres away, in your cupboard. Ready to put down roots. Have already started.',
-        mediaAsset: memesGordon,
+        body: 'The dating profile of a sprouting potato. Potato, 54. 2 metres away, in your cupboard. Ready to put down roots. Have already started.',
+        mediaAsset: memesPotatoProfile,
     },
     {
-        id: 'memes-brenda',
+        id: 'memes-tortoise-profile',
         style: 'memes',
         type: 'image',
-        body: 'The dating profile of a tortoise in a sun hat. Brenda, 187. 40 metres away (three days). Taking things slowly. Just got out of a long-term hedge.',
-        mediaAsset: memesBrenda,
+        body: 'The dating profile of a tortoise in a sun hat. Tortoise, 187. 40 metres away (three days). Taking things slowly. Just got out of a long-term hedge.',
+        mediaAsset: memesTortoiseProfile,
     },
     {
         id: 'memes-normal-man',
@@ -232,7 +232,7 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'memes-meeting',
         style: 'memes',
         type: 'image',
-        body: 'A video meeting of a cow, the top of a bald head, a llama and a printer. This urge could have been an email. Sue (on moot). Grandad. Legal. Printer (host).',
+        body: 'A video meeting of a cow, the top of a bald head, a llama and a printer. This urge could have been an email. Finance (on moot). Grandad. Legal. Printer (host).',
         mediaAsset: memesMeeting,
     },
     {
@@ -288,28 +288,28 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'memes-restraint',
         style: 'memes',
         type: 'image',
-        body: 'A motivational poster of a tyrannosaur and a phone on the ground. Restraint. He has not touched his phone all day.  . He cannot reach it.',
+        body: 'A motivational poster of a tyrannosaur and a phone on the ground. Restraint. No screen time all day. He cannot reach it.',
         mediaAsset: memesRestraint,
     },
     {
         id: 'memes-rock',
         style: 'memes',
         type: 'image',
-        body: 'A motivational poster of a rock with a medal. Humility. On a 400-million-year streak.  . Has never brought it up.',
+        body: 'A motivational poster of a rock with a medal. Humility. On a 400-million-year streak. Has never brought it up.',
         mediaAsset: memesRock,
     },
     {
         id: 'memes-chair-ape',
         style: 'memes',
         type: 'image',
-        body: 'A motivational poster of an orangutan at a desk. Confidence. No idea what this meeting is.  . He is chairing it.',
+        body: 'A motivational poster of an orangutan at a desk. Confidence. No idea what this meeting is. He is chairing it.',
         mediaAsset: memesChairApe,
     },
     {
         id: 'memes-chicken',
         style: 'memes',
         type: 'image',
-        body: 'A motivational poster of a chicken that has crossed a road. Boundaries. He crossed it.  . He had his reasons.  . Please stop asking.',
+        body: 'A motivational poster of a chicken that has crossed a road. Boundaries. He had his reasons for crossing. Please stop asking.',
         mediaAsset: memesChicken,
     },
     {
@@ -323,7 +323,7 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'memes-socks',
         style: 'memes',
         type: 'image',
-        body: 'A nature film of two socks on the ice. Socks pair for life.  . Life is about two washes.',
+        body: 'A nature film of two socks on the ice. Socks pair for life. Life is about two washes.',
         mediaAsset: memesSocks,
     },
     {
@@ -337,7 +337,7 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'memes-fax',
         style: 'memes',
         type: 'image',
-        body: 'A nature film of a fax machine under the moon. The last fax machine calls out.  . Far away, a pharmacy answers.',
+        body: 'A nature film of a fax machine under the moon. The last fax machine calls out. Far away, a pharmacy answers.',
         mediaAsset: memesFax,
     },
     {
@@ -358,7 +358,7 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'memes-neck',
         style: 'memes',
         type: 'image',
-        body: 'A comic of a frog examining a worm. Frog: Where do you hold your stress? Worm: In my neck. Frog: And where does the neck end? Worm: It doesn’t, Susan.',
+        body: 'A comic of a frog examining a worm. Frog: Where do you hold your stress? Worm: In my neck. Frog: And where does the neck end? Worm: It doesn’t, doctor.',
         mediaAsset: memesNeck,
     },
     {
@@ -393,7 +393,7 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'memes-courier',
         style: 'memes',
         type: 'video',
-        body: 'A snail crawls toward a letterbox, then turns back for the parcel. Your excitement is out for delivery with Clive. Clive has forgotten the parcel.',
+        body: 'A snail crawls toward a letterbox, then turns back for the parcel. Your excitement is out for delivery. Your driver has forgotten the parcel.',
         mediaAsset: memesCourier,
     },
     {
@@ -414,14 +414,14 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'ick-trainers',
         style: 'ick',
         type: 'image',
-        body: 'A steaming trainer in a puddle. Yesterday’s trainers.  . Still wet.  . No socks.',
+        body: 'A steaming trainer in a puddle. Yesterday’s trainers. Still wet. No socks.',
         mediaAsset: ickTrainers,
     },
     {
         id: 'ick-soap',
         style: 'ick',
         type: 'image',
-        body: 'A bar of soap with a long hair in it. The shared soap has a hair.  . It will not rinse off.',
+        body: 'A bar of soap with a long hair in it. The shared soap has a hair. It will not rinse off.',
         mediaAsset: ickSoap,
     },
     {
@@ -442,21 +442,21 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'ick-sponge',
         style: 'ick',
         type: 'image',
-        body: 'A stained sponge leaking grey water. The office sponge.  . Nobody remembers it arriving.',
+        body: 'A stained sponge leaking grey water. The office sponge. Nobody remembers it arriving.',
         mediaAsset: ickSponge,
     },
     {
         id: 'ick-toothbrush',
         style: 'ick',
         type: 'image',
-        body: 'A dripping toothbrush with splayed bristles. Your toothbrush is already wet.  . You have not used it.',
+        body: 'A dripping toothbrush with splayed bristles. Your toothbrush is already wet. You have not used it.',
         mediaAsset: ickToothbrush,
     },
     {
         id: 'ick-plaster',
         style: 'ick',
         type: 'image',
-        body: 'A used plaster floats in a swimming pool. Somebody’s plaster.  . It is following you round the pool.',
+        body: 'A used plaster floats in a swimming pool. A plaster in the pool. It is following you.',
         mediaAsset: ickPlaster,
     },
     {
@@ -470,21 +470,21 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'ick-bus-egg',
         style: 'ick',
         type: 'image',
-        body: 'A boiled egg and bits of shell by a steamed-up window. A hot bus, with the windows shut.  . He is peeling a third egg.',
+        body: 'A boiled egg and bits of shell by a steamed-up window. A hot bus. No windows open. He is peeling a third egg.',
         mediaAsset: ickBusEgg,
     },
     {
         id: 'ick-crumbs',
         style: 'ick',
         type: 'image',
-        body: 'A bed sheet covered in crumbs. Toast crumbs in the hotel bed.  . You have not had toast.',
+        body: 'A bed sheet covered in crumbs. Toast crumbs in the hotel bed. You have not had toast.',
         mediaAsset: ickCrumbs,
     },
     {
         id: 'ick-keyboard',
         style: 'ick',
         type: 'image',
-        body: 'Crumbs and hair fall from a keyboard. Turn the keyboard over and tap.  . Some of that is not food.',
+        body: 'Crumbs and hair fall from a keyboard. Turn the keyboard over and tap. Some of that is not food.',
         mediaAsset: ickKeyboard,
     },
     {
@@ -498,49 +498,49 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'ick-spaghetti',
         style: 'ick',
         type: 'image',
-        body: 'A long hair rises from a plate of spaghetti. One strand is not spaghetti.  . You have swallowed half of it.',
+        body: 'A long hair rises from a plate of spaghetti. One strand is not spaghetti. You have swallowed half of it.',
         mediaAsset: ickSpaghetti,
     },
     {
         id: 'ick-slug',
         style: 'ick',
         type: 'image',
-        body: 'A slug crosses a patio at night. Dark patio.  . No shoes.  . There used to be two of these.',
+        body: 'A slug crosses a patio at night. Dark patio. No shoes. There used to be two of these.',
         mediaAsset: ickSlug,
     },
     {
         id: 'ick-coffee-skin',
         style: 'ick',
         type: 'image',
-        body: 'A wrinkled skin hangs over the rim of a mug. The coffee has grown a skin.  . It comes with the first sip.',
+        body: 'A wrinkled skin hangs over the rim of a mug. The coffee has grown a skin. It comes with the first sip.',
         mediaAsset: ickCoffeeSkin,
     },
     {
         id: 'ick-bin-juice',
         style: 'ick',
         type: 'image',
-        body: 'A leaking bin bag. The bin bag is dripping.  . It has found your ankle.',
+        body: 'A leaking bin bag. The bin bag is dripping. It has found your ankle.',
         mediaAsset: ickBinJuice,
     },
     {
         id: 'ick-old-potato',
         style: 'ick',
         type: 'image',
-        body: 'A potato with long pale shoots. The potato at the back.  . It has gone liquid underneath.',
+        body: 'A potato with long pale shoots. The potato at the back. It has gone liquid underneath.',
         mediaAsset: ickOldPotato,
     },
     {
         id: 'ick-sandwich',
         style: 'ick',
         type: 'image',
-        body: 'A sandwich in a pink puddle. In a warm bag since seven.  . The bread is now a paste.',
+        body: 'A sandwich in a pink puddle. In a warm bag since seven. The bread is now a paste.',
         mediaAsset: ickSandwich,
     },
     {
         id: 'ick-wet-sock',
         style: 'ick',
         type: 'video',
-        body: 'A white sock steps in a puddle and soaks it up. Fresh socks.  . Kitchen floor.  . You did not spill anything.',
+        body: 'A white sock steps in a puddle and soaks it up. Fresh socks. Kitchen floor. You did not spill anything.',
         mediaAsset: ickWetSock,
     },
     {
@@ -554,7 +554,7 @@ export const MEDIA_ITEMS: MediaItem[] = [
         id: 'ick-plughole',
         style: 'ick',
         type: 'video',
-        body: 'An endless rope of hair is pulled from a plughole. Just one hair in the plughole.  . It has brought its family.',
+        body: 'An endless rope of hair is pulled from a plughole. Just one hair in the plughole. It has brought its family.',
         mediaAsset: ickPlughole,
     },
     {

@@ -1,50 +1,27 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { breathAt } from '../../core/player/breath';
 import Box from '../Box';
 import Text from '../Text';
-import type { Look } from './looks';
 import { useStillness } from './useStillness';
 
 interface BreathingProps {
-    look: Look;
     elapsed: number;
     secondsLeft: number;
 }
 
-/** Each ring's size at an empty and at a full breath, as a share of the outline. */
-const RINGS = [
-    { empty: 0.44, full: 1, opacity: 0.14 },
-    { empty: 0.37, full: 0.76, opacity: 0.22 },
-    { empty: 0.3, full: 0.52, opacity: 0.85 },
-];
-
-const Breathing: FC<BreathingProps> = ({ look, elapsed, secondsLeft }) => {
+const Breathing: FC<BreathingProps> = ({ elapsed, secondsLeft }) => {
     const { t } = useTranslation('player', { keyPrefix: 'breathing' });
-    const breath = breathAt(elapsed);
-    const fullness = useStillness() ? 0 : breath.fullness;
+    const still = useStillness();
     return (
         <Box alignItems="center" gap="xs">
-            <View style={[styles.outline, { borderColor: look.accent }]}>
-                {RINGS.map(({ empty, full, opacity }) => (
-                    <View
-                        key={full}
-                        style={[
-                            StyleSheet.absoluteFill,
-                            styles.ring,
-                            {
-                                backgroundColor: look.accent,
-                                opacity,
-                                transform: [{ scale: empty + (full - empty) * fullness }],
-                            },
-                        ]}
-                    />
-                ))}
-            </View>
-            <Text aria-live="polite" variant="title" textAlign="center">
-                {t(breath.phase)}
-            </Text>
+            <Tide elapsed={still ? HALF_FULL_AT : elapsed} />
+            <Box aria-live="polite">
+                <Text variant="title" textAlign="center">
+                    {t(breathAt(elapsed).phase)}
+                </Text>
+            </Box>
             <Text role="timer" color="muted" textAlign="center" style={styles.count}>
                 {t('left', { count: secondsLeft })}
             </Text>
@@ -52,9 +29,46 @@ const Breathing: FC<BreathingProps> = ({ look, elapsed, secondsLeft }) => {
     );
 };
 
+const HALF_FULL_AT = 2000;
+
+const WAVES = [
+    { opacity: 0.25, depth: 0, swayMs: -1300 },
+    { opacity: 0.35, depth: 0.04, swayMs: 1700 },
+    { opacity: 0.7, depth: 0.1, swayMs: -2900 },
+];
+
+/** Water in a porthole, which rises with the breath and sways a little. */
+const Tide: FC<Pick<BreathingProps, 'elapsed'>> = ({ elapsed }) => {
+    const size = Math.min(240, useWindowDimensions().height * 0.3);
+    const level = 0.3 + 0.55 * breathAt(elapsed).fullness;
+    return (
+        <Box
+            width={size}
+            height={size}
+            marginBottom="l"
+            borderRadius="pill"
+            borderColor="blue"
+            backgroundColor="blueWash"
+            style={styles.porthole}>
+            {WAVES.map(({ opacity, depth, swayMs }) => (
+                <Box
+                    key={depth}
+                    height={size * (level - depth)}
+                    opacity={opacity}
+                    backgroundColor="blue"
+                    style={[
+                        styles.wave,
+                        { transform: [{ rotate: `${(6 * Math.sin(elapsed / swayMs)).toFixed(2)}deg` }] },
+                    ]}
+                />
+            ))}
+        </Box>
+    );
+};
+
 const styles = StyleSheet.create({
-    outline: { width: '56%', maxWidth: 240, aspectRatio: 1, borderRadius: 999, borderWidth: 1, marginBottom: 20 },
-    ring: { borderRadius: 999 },
+    porthole: { alignItems: 'center', borderWidth: 2, overflow: 'hidden' },
+    wave: { position: 'absolute', bottom: -2, width: '120%' },
     count: { fontVariant: ['tabular-nums'] },
 });
 

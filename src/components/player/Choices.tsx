@@ -4,25 +4,23 @@ import { StyleSheet } from 'react-native';
 import type { Outcome } from '../../core/records/vocabulary';
 import { useAppTheme } from '../../theme';
 import Box from '../Box';
-import Button from '../Button';
 import Tappable from '../Tappable';
 import Text from '../Text';
 
 interface ChoicesProps {
     secondsLocked: number;
-    /** The same buttons grow when the items end, so that they keep the keyboard's and screen reader's focus. */
+    /** "I'm good" grows upward and "Open anyway" stays put, so a thumb on its way to one never lands on the other. */
     wholeScreen: boolean;
     decided: boolean;
     extraAction?: ReactNode;
     onChoose: (outcome: Outcome) => void;
-    onOneMoreMinute: () => void;
 }
 
-const Choices: FC<ChoicesProps> = ({ secondsLocked, wholeScreen, decided, extraAction, onChoose, onOneMoreMinute }) => {
+const Choices: FC<ChoicesProps> = ({ secondsLocked, wholeScreen, decided, extraAction, onChoose }) => {
     const { t } = useTranslation('player');
     const { colors, borderRadii } = useAppTheme();
     const disabled = secondsLocked > 0 || decided;
-    const shape = [styles.button, { borderRadius: wholeScreen ? borderRadii.l : borderRadii.m }];
+    const shape = [styles.button, { borderRadius: borderRadii.m }];
     return (
         <Box flexGrow={wholeScreen ? 1 : 0} gap="s" paddingHorizontal="m" paddingTop="xs" paddingBottom="m">
             {!wholeScreen && (
@@ -33,7 +31,7 @@ const Choices: FC<ChoicesProps> = ({ secondsLocked, wholeScreen, decided, extraA
             <Tappable
                 disabled={disabled}
                 onPress={() => onChoose('resisted')}
-                style={[shape, styles.resist, wholeScreen && styles.most, { backgroundColor: colors.green }]}>
+                style={[shape, styles.resist, { backgroundColor: colors.green }]}>
                 <Text variant={wholeScreen ? 'title' : 'heading'} color="onAccent" textAlign="center">
                     {t('resist')}
                 </Text>
@@ -41,19 +39,11 @@ const Choices: FC<ChoicesProps> = ({ secondsLocked, wholeScreen, decided, extraA
             <Tappable
                 disabled={disabled}
                 onPress={() => onChoose('bypassed')}
-                style={[shape, styles.bypass, wholeScreen && styles.rest, { borderColor: colors.outline }]}>
-                <Text variant={wholeScreen ? 'heading' : 'strong'} textAlign="center">
+                style={[shape, styles.bypass, { borderColor: colors.outline }]}>
+                <Text variant="strong" textAlign="center">
                     {t('bypass')}
                 </Text>
             </Tappable>
-            {wholeScreen && (
-                <Button
-                    variant="quiet"
-                    label={t('ending.oneMoreMinute')}
-                    disabled={decided}
-                    onPress={onOneMoreMinute}
-                />
-            )}
             {extraAction}
         </Box>
     );
@@ -62,10 +52,8 @@ const Choices: FC<ChoicesProps> = ({ secondsLocked, wholeScreen, decided, extraA
 const styles = StyleSheet.create({
     countdown: { fontVariant: ['tabular-nums'] },
     button: { paddingHorizontal: 16, paddingVertical: 4 },
-    resist: { minHeight: 56 },
+    resist: { minHeight: 56, flexGrow: 1 },
     bypass: { minHeight: 48, borderWidth: 1 },
-    most: { flexGrow: 3 },
-    rest: { flexGrow: 1 },
 });
 
 export default Choices;

@@ -1,21 +1,24 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from '../Box';
+import Button from '../Button';
 import Text from '../Text';
 import ReasonCard, { type OwnWords } from './ReasonCard';
 
 interface EndingProps {
     reason?: OwnWords;
+    onOneMoreMinute: () => void;
 }
 
-const Ending: FC<EndingProps> = ({ reason }) => {
-    const { t } = useTranslation('player');
+const Ending: FC<EndingProps> = ({ reason, onOneMoreMinute }) => {
+    const { t } = useTranslation('player', { keyPrefix: 'ending' });
     return (
         <Box gap="m">
-            <Text role="heading" variant="title">
-                {t('ending.title')}
+            <Text role="heading" variant="title" textAlign="center">
+                {t('title')}
             </Text>
             <ReasonCard reason={reason} />
+            <Button variant="quiet" label={t('oneMoreMinute')} onPress={onOneMoreMinute} />
         </Box>
     );
 };

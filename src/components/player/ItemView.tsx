@@ -9,23 +9,16 @@ interface ItemViewProps {
     item: ContentItem;
     look: Look;
     live: boolean;
-    insetHeight: number;
+    takenHeight: number;
     onFail: (itemId: string) => void;
 }
 
-const ItemView: FC<ItemViewProps> = ({ item, look, live, insetHeight, onFail }) => (
-    <View aria-live="polite" testID={`item-${item.id}`}>
+const ItemView: FC<ItemViewProps> = ({ item, look, live, takenHeight, onFail }) => (
+    <View testID={`item-${item.id}`}>
         {item.type === 'text' ? (
             <TextCard item={item} look={look} />
         ) : (
-            <MediaCard
-                key={item.id}
-                item={item}
-                look={look}
-                live={live}
-                insetHeight={insetHeight}
-                onError={() => onFail(item.id)}
-            />
+            <MediaCard item={item} look={look} live={live} takenHeight={takenHeight} onError={() => onFail(item.id)} />
         )}
     </View>
 );

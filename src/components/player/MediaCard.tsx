@@ -12,23 +12,24 @@ interface MediaCardProps {
     item: MediaItem;
     look: Look;
     live: boolean;
-    insetHeight: number;
+    /** Height that the host uses for its insets and its own control. */
+    takenHeight: number;
     onError: () => void;
 }
 
 // Reckoning with the room that the bar and buttons take, instead of measuring it, sizes the first frame right.
-const CONTROLS_HEIGHT = 300;
+const CONTROLS_HEIGHT = 280;
 const MARGINS = 32;
 const SMALLEST_SIDE = 260;
 const LARGE_TEXT = 1.3;
 
-const MediaCard: FC<MediaCardProps> = ({ item, look, live, insetHeight, onError }) => {
+const MediaCard: FC<MediaCardProps> = ({ item, look, live, takenHeight, onError }) => {
     const { Picture, Video } = useMedia();
     const { width, height, fontScale } = useWindowDimensions();
     const still = useStillness();
     const side = Math.min(
         Math.min(width, CONTENT_WIDTH) - MARGINS,
-        Math.max(SMALLEST_SIDE, height - insetHeight - CONTROLS_HEIGHT),
+        Math.max(SMALLEST_SIDE, height - takenHeight - CONTROLS_HEIGHT),
     );
     return (
         <Box accessible role="img" aria-label={item.body} alignItems="center" gap="m">

@@ -6,7 +6,7 @@ import type { PlayPlan } from '../../core/player/plan';
 import type { Tuning } from '../../core/records/types';
 import type { Outcome } from '../../core/records/vocabulary';
 import { useMedia } from '../../context/MediaContext';
-import { CONTENT_WIDTH, useAppTheme } from '../../theme';
+import { CONTENT_WIDTH, TOUCH_TARGET, useAppTheme } from '../../theme';
 import Backdrop from './Backdrop';
 import Breathing from './Breathing';
 import Choices from './Choices';
@@ -99,28 +99,30 @@ const Player: FC<PlayerProps> = ({
                     onToggleSound={tuning.soundOn && !ended ? () => setMuted(!muted) : undefined}
                     onClose={() => choose('abandoned')}
                 />
-                <Stage compact={ended}>
-                    {scene.kind === 'item' && (
-                        <ItemView
-                            item={scene.item}
-                            look={look}
-                            live={live}
-                            insetHeight={top + bottom}
-                            onFail={skipItem}
-                        />
-                    )}
-                    {scene.kind === 'breathing' && (
-                        <Breathing look={look} elapsed={scene.elapsed} secondsLeft={scene.secondsLeft} />
-                    )}
-                    {ended && <Ending reason={reason} />}
-                </Stage>
+                <View aria-live={scene.kind === 'breathing' ? 'off' : 'polite'} style={styles.scene}>
+                    {/* The key starts each scene scrolled to its top. */}
+                    <Stage key={scene.kind === 'item' ? scene.item.id : scene.kind}>
+                        {scene.kind === 'item' && (
+                            <ItemView
+                                item={scene.item}
+                                look={look}
+                                live={live}
+                                takenHeight={top + bottom + (extraAction ? TOUCH_TARGET : 0)}
+                                onFail={skipItem}
+                            />
+                        )}
+                        {scene.kind === 'breathing' && (
+                            <Breathing elapsed={scene.elapsed} secondsLeft={scene.secondsLeft} />
+                        )}
+                        {ended && <Ending reason={reason} onOneMoreMinute={() => dispatch({ type: 'minuteAdded' })} />}
+                    </Stage>
+                </View>
                 <Choices
                     secondsLocked={secondsLocked(play)}
                     wholeScreen={ended}
                     decided={outcome !== null}
                     extraAction={extraAction}
                     onChoose={choose}
-                    onOneMoreMinute={() => dispatch({ type: 'minuteAdded' })}
                 />
                 {tuning.soundOn && (
                     <Sound asset={SOUNDS[scene.kind === 'item' ? style : 'stoic']} playing={live && !muted} />
@@ -142,7 +144,7 @@ const Player: FC<PlayerProps> = ({
                 },
             ]}
             testID={`player-${style}`}>
-            <Backdrop contentStyle={style} color={look.ornament} />
+            {scene.kind === 'item' && status === 'pending' && <Backdrop contentStyle={style} look={look} />}
             <View style={styles.column}>{drawContent()}</View>
         </View>
     );
@@ -150,6 +152,7 @@ const Player: FC<PlayerProps> = ({
 
 const styles = StyleSheet.create({
     screen: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    scene: { flexGrow: 1, flexShrink: 1 },
     column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, maxHeight: 960 },
 });
 

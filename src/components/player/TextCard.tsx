@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions, type TextStyle } from 'react-native';
+import { StyleSheet, View, useWindowDimensions, type TextProps } from 'react-native';
 import type { TextItem } from '../../core/player/content';
 import type { ContentStyle } from '../../core/records/vocabulary';
 import { fonts } from '../../theme';
@@ -15,19 +15,23 @@ interface TextCardProps {
 }
 
 interface SettingProps extends TextCardProps {
-    size: TextStyle;
+    size: Pick<TextProps, 'maxFontSizeMultiplier'> & { fontSize: number; lineHeight: number };
 }
+
+/** Over twice the body size. Past it, on a small phone with large text, single words would break. */
+const LARGEST_TYPE = 36;
 
 const TextCard: FC<TextCardProps> = ({ item, look }) => {
     const { width, height } = useWindowDimensions();
-    const fontSize = Math.round(Math.max(20, Math.min(36, width / 14, height / 22)));
+    const fontSize = Math.round(Math.max(20, Math.min(LARGEST_TYPE, width / 14, height / 22)));
+    const size = { fontSize, lineHeight: Math.round(fontSize * 1.28), maxFontSizeMultiplier: LARGEST_TYPE / fontSize };
     const Setting = settings[item.style];
-    return <Setting item={item} look={look} size={{ fontSize, lineHeight: Math.round(fontSize * 1.28) }} />;
+    return <Setting item={item} look={look} size={size} />;
 };
 
 const Inscription: FC<SettingProps> = ({ item, look, size }) => (
     <Box alignItems="center" gap="l" paddingHorizontal="s">
-        <Text textAlign="center" style={[styles.serif, styles.words, size]}>
+        <Text textAlign="center" {...size} style={[styles.serif, styles.words]}>
             {item.body}
         </Text>
         <View style={[styles.rule, { backgroundColor: look.accent }]} />
@@ -49,7 +53,9 @@ const Sticker: FC<SettingProps> = ({ item, look, size }) => {
                 <Text variant="label" style={[styles.kicker, styles.faintInk]}>
                     {t('kicker.memes')}
                 </Text>
-                <Text style={[styles.heavy, styles.ink, size]}>{item.body}</Text>
+                <Text {...size} style={[styles.heavy, styles.ink]}>
+                    {item.body}
+                </Text>
             </Box>
         </Box>
     );
@@ -62,7 +68,7 @@ const Prompt: FC<SettingProps> = ({ item, look, size }) => {
             <Text variant="label" style={[styles.kicker, { color: look.accent }]}>
                 {t('kicker.ick')}
             </Text>
-            <Text variant="strong" style={size}>
+            <Text variant="strong" {...size}>
                 {item.body}
             </Text>
         </Box>

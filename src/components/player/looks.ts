@@ -20,6 +20,6 @@ export const LOOKS: Record<ContentStyle, Record<Scheme, Look>> = {
     },
     ick: {
         dark: { ground: '#1E241A', ornament: '#323E1F', accent: '#C2DB5A' },
-        light: { ground: '#F3F6E4', ornament: '#DDE8AE', accent: '#4C6410' },
+        light: { ground: '#F3F6E4', ornament: '#E0EBB3', accent: '#4C6410' },
     },
 };

@@ -10,7 +10,7 @@ export const player = {
     locked_other: 'You can choose in {{count}} seconds',
     unlocked: 'Choose whenever you like',
     kicker: {
-        memes: 'A word from our sponsor',
+        memes: 'We interrupt this urge',
         ick: 'Picture this',
     },
     breathing: {
