@@ -4,6 +4,12 @@ export const visit = {
     failed: 'The site did not load',
     failedBody: 'Check your connection. If the filter is on, it may still be holding this site back.',
     passFailed: 'That could not be opened from here. Go back to it yourself.',
+    appOpen: 'The app is open for five minutes. Switch back to it when you like.',
+    suggest: {
+        ask: 'Not an adult site?',
+        noted: 'Noted. You can allow it later from your block list.',
+        failed: 'That was not saved. Try again',
+    },
     unlock: {
         title: 'Unlock blocking',
         heading: 'Blocking is off',

@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type FC } from 'react';
+import { useEffect, useRef, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import Box from '../../components/Box';
@@ -26,6 +26,8 @@ const BrowserScreen: FC<ScreenProps<'Browser'>> = ({ navigation, route: { params
     const { safeSearch } = useAppSelector(selectPreferences);
     const [url, setUrl] = useState(params.url);
     const [phase, setPhase] = useState<'asking' | 'loading' | 'loaded' | 'failed'>('asking');
+    const passUsed = useRef(false);
+    const latestPage = useRef(params.url);
     const { interruptionId } = params;
     const { host, domain } = matcher.matchUrl(params.url);
 
@@ -46,17 +48,30 @@ const BrowserScreen: FC<ScreenProps<'Browser'>> = ({ navigation, route: { params
     const mayLoad = (next: string, isPage: boolean): boolean => {
         const verdict = matcher.matchUrl(next);
         if (!isPage) {
-            return !verdict.blocked || verdict.domain === domain;
+            return !verdict.blocked || verdict.domain === matcher.matchUrl(latestPage.current).domain;
         }
-        if (verdict.blocked && phase === 'loaded') {
+        if (verdict.blocked && passUsed.current) {
             navigation.replace('Player', { kind: 'site', url: next, interruptionId });
             return false;
         }
         const safer = safeSearch ? safeSearchUrl(next) : null;
+        latestPage.current = safer ?? next;
         if (safer !== null) {
             setUrl(safer);
         }
         return safer === null;
+    };
+
+    const arrive = () => {
+        passUsed.current = true;
+        setPhase('loaded');
+    };
+
+    const retry = () => {
+        if (mayLoad(latestPage.current, true)) {
+            setUrl(latestPage.current);
+            setPhase('loading');
+        }
     };
 
     return (
@@ -82,16 +97,11 @@ const BrowserScreen: FC<ScreenProps<'Browser'>> = ({ navigation, route: { params
             </Box>
             {phase === 'failed' && (
                 <EmptyState glyph={CloudOff} title={t('failed')} body={t('failedBody')}>
-                    <Button label={t('common:retry')} onPress={() => setPhase('loading')} />
+                    <Button label={t('common:retry')} onPress={retry} />
                 </EmptyState>
             )}
             {(phase === 'loading' || phase === 'loaded') && (
-                <views.SiteView
-                    url={url}
-                    mayLoad={mayLoad}
-                    onLoaded={() => setPhase('loaded')}
-                    onFailed={() => setPhase('failed')}
-                />
+                <views.SiteView url={url} mayLoad={mayLoad} onLoaded={arrive} onFailed={() => setPhase('failed')} />
             )}
         </Page>
     );

@@ -9,8 +9,10 @@ export const useReturnTo = (): ((interruptionId: string) => void) => {
     const { protection } = useServices();
     const dispatch = useAppDispatch();
     return interruptionId => {
-        protection
-            .beginPass(interruptionId, [])
-            .catch(() => dispatch(flashed({ text: t('passFailed'), tone: 'problem' })));
+        protection.beginPass(interruptionId, []).then(
+            // iOS lifts the shield, but one app cannot open another that it knows only as a token.
+            () => protection.platform === 'ios' && dispatch(flashed({ text: t('appOpen'), tone: 'neutral' })),
+            () => dispatch(flashed({ text: t('passFailed'), tone: 'problem' })),
+        );
     };
 };

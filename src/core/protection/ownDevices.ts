@@ -1,0 +1,20 @@
+import { HOUR } from '../days/units';
+import { edited } from '../records/merge';
+import type { Device } from '../records/types';
+import { LIMITS } from '../records/vocabulary';
+
+export type Sighting = Omit<Device, 'type' | 'deleted' | 'updatedAt'>;
+
+/** The record to store, if any: a device that is only still there is noted hourly. A renamed one keeps its name. */
+export const recordOfSighting = (sighting: Sighting, known: Device | undefined, now: number): Device | null => {
+    if (!known) {
+        const label = Array.from(sighting.label).slice(0, LIMITS.deviceLabel).join('');
+        return { type: 'device', ...sighting, label, deleted: false, updatedAt: now };
+    }
+    const isNews =
+        known.deleted ||
+        known.extensionEnabled !== sighting.extensionEnabled ||
+        known.coversPrivateWindows !== sighting.coversPrivateWindows ||
+        Math.abs(sighting.lastSeenAt - known.lastSeenAt) >= HOUR;
+    return isNews ? edited<Device>(known, { ...sighting, label: known.label, deleted: false }, now) : null;
+};

@@ -1,0 +1,84 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import Box from '../../components/Box';
+import Button from '../../components/Button';
+import ConfirmPopup from '../../components/ConfirmPopup';
+import Field from '../../components/Field';
+import Page from '../../components/Page';
+import Problem from '../../components/Problem';
+import Text from '../../components/Text';
+import { useServices } from '../../context/ServicesContext';
+import { MAX_LIST_BYTES, readList, type ListRefusal, type SiteList } from '../../core/protection/readList';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import type { ScreenProps } from '../../navigation/routes';
+import ImportPreview from './ImportPreview';
+import { SITE_INPUT } from './siteText';
+import { useListWording } from './useListWording';
+
+type Reading = SiteList | { refusal: ListRefusal | 'unreadable' } | null;
+
+const ImportListScreen: FC<ScreenProps<'ImportList'>> = ({ navigation }) => {
+    const { t } = useTranslation(['blockList', 'common']);
+    const { files } = useServices();
+    const wording = useListWording();
+    const [text, setText] = useState('');
+    const [reading, setReading] = useState<Reading>(null);
+    const [discarding, setDiscarding] = useState(false);
+    const previewing = reading !== null && 'items' in reading;
+
+    const leave = text.trim() ? () => setDiscarding(true) : navigation.goBack;
+    const stepBack = previewing ? () => setReading(null) : leave;
+    useAndroidBack(stepBack);
+
+    const readFile = async (): Promise<Reading> => {
+        const file = await files.pickText(MAX_LIST_BYTES);
+        if (file.outcome === 'read') {
+            return readList(file.text);
+        }
+        return file.outcome === 'tooLarge' ? { refusal: 'too-large' } : null;
+    };
+    const pick = () => readFile().then(setReading, () => setReading({ refusal: 'unreadable' }));
+
+    if (previewing) {
+        return <ImportPreview list={reading} onBack={stepBack} onSaved={navigation.goBack} />;
+    }
+    return (
+        <Page
+            title={t('import.title')}
+            onBack={stepBack}
+            footer={
+                <Button
+                    label={t('import.preview')}
+                    disabled={!text.trim()}
+                    onPress={() => setReading(readList(text))}
+                />
+            }>
+            <Text variant="lead">{t('import.lead')}</Text>
+            <Box gap="s">
+                <Button variant="outline" glyph={FileUp} label={t('import.pick')} onPress={pick} />
+                <Problem text={reading && wording.refused(reading.refusal)} />
+            </Box>
+            <Field
+                {...SITE_INPUT}
+                multiline
+                label={t('import.paste')}
+                value={text}
+                onChangeText={next => {
+                    setReading(null);
+                    setText(next);
+                }}
+            />
+            {discarding && (
+                <ConfirmPopup
+                    title={t('common:discard.title')}
+                    confirmLabel={t('common:discard.confirm')}
+                    onConfirm={navigation.goBack}
+                    onClose={() => setDiscarding(false)}
+                />
+            )}
+        </Page>
+    );
+};
+
+export default ImportListScreen;

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import Notice from '../../components/Notice';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectPending, selectSuggestions } from '../../store/protection/selectors';
+import LockedNotice from '../protection/LockedNotice';
+
+interface ListNoticesProps {
+    /** Absent while the suggestions are on show. */
+    onReviewSuggestions?: () => void;
+}
+
+const ListNotices: FC<ListNoticesProps> = ({ onReviewSuggestions }) => {
+    const { t } = useTranslation(['blockList', 'coolingOff']);
+    const navigation = useNavigation();
+    const waiting = useAppSelector(selectPending).length;
+    const suggested = useAppSelector(selectSuggestions).length;
+    return (
+        <>
+            <LockedNotice text={t('rules.locked')} />
+            {waiting > 0 && (
+                <Notice
+                    glyph={Hourglass}
+                    text={t('coolingOff:count', { count: waiting })}
+                    actions={[{ label: t('coolingOff:review'), onPress: () => navigation.navigate('CoolingOff') }]}
+                />
+            )}
+            {suggested > 0 && onReviewSuggestions && (
+                <Notice
+                    glyph={Flag}
+                    text={t('suggestions.notice', { count: suggested })}
+                    actions={[{ label: t('suggestions.review'), onPress: onReviewSuggestions }]}
+                />
+            )}
+        </>
+    );
+};
+
+export default ListNotices;
