@@ -2,7 +2,8 @@ import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/fi
 import { recordKey } from '../src/core/records/merge';
 import type { SyncedRecord } from '../src/core/records/types';
 import { ServerError } from '../src/core/sync/failures';
-import { isMissingUser, type Caller } from './callers';
+import { deleteAuthUsers, isMissingUser } from './authUsers';
+import type { Caller } from './callers';
 import type { Context } from './context';
 import { NEW_ACCOUNT, type Account } from './decisions/account';
 import { Ledger } from './decisions/ledger';
@@ -50,11 +51,15 @@ const createAccount = ({ auth, db, caller }: Context): Promise<Account> =>
 
 /** The caller's account, in one read. It is made at the owner's first call. */
 export const openAccount = async (context: Context): Promise<Account> => {
-    const { db, caller } = context;
+    const { auth, db, caller } = context;
     const user = await userDocument(db, caller.userId).get();
     if (user.get('closing')) {
         // A deletion that was cut short is finished by whoever calls next.
         await eraseAccount(context, caller.userId);
+    }
+    if (caller.linkId !== null && !user.get('links')?.includes(caller.linkId)) {
+        // An unlinked browser can bring its id back for an hour, by signing in with its custom token again.
+        await deleteAuthUsers(auth, [caller.linkId]);
     }
     return user.exists || caller.linkId !== null ? admit(user, caller) : createAccount(context);
 };
@@ -94,8 +99,6 @@ export const changeAccount = async <Result>(
             return { result: decided, unlinked: links.filter(id => !ledger.account.links.includes(id)) };
         }),
     );
-    if (unlinked.length > 0) {
-        await auth.deleteUsers(unlinked);
-    }
+    await deleteAuthUsers(auth, unlinked);
     return result;
 };

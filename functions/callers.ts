@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import { SECOND } from '../src/core/days/units';
 import { ServerError } from '../src/core/sync/failures';
+import { deleteAuthUsers, isMissingUser } from './authUsers';
 import { isLinkId } from './decisions/account';
 import { claimsOf } from './jwt';
 
@@ -19,8 +20,6 @@ const BAD_TOKEN_CODES = [
     'auth/id-token-revoked',
     'auth/user-disabled',
 ];
-
-export const isMissingUser = (error: { code?: string }): boolean => error.code === 'auth/user-not-found';
 
 /** Callable functions accept the token of a deleted or revoked user for up to an hour, so it is checked again here. */
 export const identifyCaller = async (auth: Auth, authorization: string | undefined): Promise<Caller> => {
@@ -44,7 +43,9 @@ export const identifyCaller = async (auth: Auth, authorization: string | undefin
         return { userId: claims.uid, linkId: null, signedInAt };
     }
     if (typeof claims.owner !== 'string' || claims.firebase.sign_in_provider !== 'custom') {
-        throw new ServerError('not-allowed');
+        // Deleting the id also frees any email address that was attached to it.
+        await deleteAuthUsers(auth, [claims.uid]);
+        throw new ServerError('link-revoked');
     }
     return { userId: claims.owner, linkId: claims.uid, signedInAt };
 };

@@ -13,6 +13,7 @@ export const DOCUMENT_FORMAT = 1;
 
 export const RECORDS = 'records';
 export const PURCHASES = 'purchases';
+export const PURCHASE_LOCKS = 'purchaseLocks';
 export const LINK_CODES = 'linkCodes';
 export const WRONG_CODES = 'wrongCodes';
 

@@ -9,9 +9,13 @@ export const SOONEST_RECHECK = 15 * MINUTE;
 /** Both stores go on trying to collect a failed payment for this long. */
 const RECOVERY_PERIOD = 60 * DAY;
 
+const SHORTEST_PLAN = 28 * DAY;
+
 export interface Purchase {
-    /** Names the subscription across its renewals. Only one account may hold it. */
+    /** Names the subscription across its renewals. */
     key: string;
+    /** Its own key and those of the subscriptions that it replaced. No other account may use them. */
+    claims: string[];
     receipt: Receipt;
     entitlement: Entitlement;
     recheckAt: number | null;
@@ -26,13 +30,37 @@ export const nextCheck = ({ proStatus, proExpiresAt }: Entitlement, now: number)
     return now < paidUntil + RECOVERY_PERIOD ? now + HOUR : null;
 };
 
-/** The account has the best of its purchases: the one that runs longest, or else the one that ended last. */
-export const standingOf = (purchases: readonly Purchase[], now: number): Pick<Account, 'entitlement' | 'recheckAt'> => {
-    const reach = (entitlement: Entitlement) =>
+/** The one that runs longest comes first, or else the one that ended last. */
+export const longestFirst = <Item extends { entitlement: Entitlement }>(
+    items: readonly Item[],
+    now: number,
+): Item[] => {
+    const reach = ({ entitlement }: Item) =>
         hasPro(entitlement, now)
             ? (proEndsAt(entitlement) ?? Number.MAX_SAFE_INTEGER)
             : Math.min(entitlement.proExpiresAt ?? 0, now);
-    const [best] = purchases.map(purchase => purchase.entitlement).sort((a, b) => reach(b) - reach(a));
-    const checks = purchases.flatMap(purchase => purchase.recheckAt ?? []);
-    return { entitlement: best ?? NO_ENTITLEMENT, recheckAt: checks.length > 0 ? Math.min(...checks) : null };
+    return items.toSorted((a, b) => reach(b) - reach(a));
 };
+
+/** An account has the best of its purchases. */
+export const standingOf = (purchases: readonly Purchase[], now: number): Pick<Account, 'entitlement' | 'recheckAt'> => {
+    const checks = purchases.flatMap(purchase => purchase.recheckAt ?? []);
+    return {
+        entitlement: longestFirst(purchases, now)[0]?.entitlement ?? NO_ENTITLEMENT,
+        recheckAt: checks.length > 0 ? Math.min(...checks) : null,
+    };
+};
+
+/** Google does not say when a grace period began, so it counts from the paid period that was last on record. */
+const datedFrom = (held: Entitlement, told: Entitlement): Entitlement => {
+    const gap = (told.proExpiresAt ?? 0) - (held.proExpiresAt ?? 0);
+    const isSamePeriod = gap > 0 && gap < SHORTEST_PLAN;
+    return told.proStatus === 'grace' && isSamePeriod ? { ...told, proExpiresAt: held.proExpiresAt } : told;
+};
+
+/** A purchase after a newer answer from its store. */
+export const updatedPurchase = (held: Purchase, told: Purchase): Purchase => ({
+    ...told,
+    claims: [...new Set([...held.claims, ...told.claims])],
+    entitlement: datedFrom(held.entitlement, told.entitlement),
+});

@@ -1,8 +1,20 @@
+import type { Query } from 'firebase-admin/firestore';
 import { ServerError } from '../../src/core/sync/failures';
 import { SYNC_LIMITS } from '../../src/core/sync/protocol';
-import { isMissingUser } from '../callers';
+import { deleteAuthUsers } from '../authUsers';
 import type { Backend, Handler } from '../context';
 import { userDocument } from '../documents';
+
+const DELETIONS_PER_BATCH = 2000;
+
+// The SDK's recursiveDelete holds itself to 500 documents a second, which keeps a large account waiting for minutes.
+const deleteAll = async (documents: Query): Promise<void> => {
+    const { docs } = await documents.select().limit(DELETIONS_PER_BATCH).get();
+    await docs.reduce((batch, { ref }) => batch.delete(ref), documents.firestore.batch()).commit();
+    if (docs.length === DELETIONS_PER_BATCH) {
+        await deleteAll(documents.startAfter(docs.at(-1)));
+    }
+};
 
 /** Safe to repeat and to cut short: the mark stops every write, and it is the last thing to go. */
 export const eraseAccount = async ({ auth, db }: Backend, userId: string): Promise<void> => {
@@ -12,13 +24,11 @@ export const eraseAccount = async ({ auth, db }: Backend, userId: string): Promi
         transaction.set(home, { closing: true, links: linked });
         return linked;
     });
-    if (links.length > 0) {
-        await auth.deleteUsers(links);
-    }
+    await deleteAuthUsers(auth, links);
     for (const collection of await home.listCollections()) {
-        await db.recursiveDelete(collection);
+        await deleteAll(collection);
     }
-    await auth.deleteUser(userId).catch(error => (isMissingUser(error) ? undefined : Promise.reject(error)));
+    await deleteAuthUsers(auth, [userId]);
     await home.delete();
 };
 

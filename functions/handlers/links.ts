@@ -44,9 +44,10 @@ export const redeemLinkCode: Handler<'redeemLinkCode', AnonymousContext> = async
         if (wrongCodes >= SYNC_LIMITS.wrongCodesPerMinute) {
             throw new ServerError('too-many-tries');
         }
-        const [match] = (await transaction.get(db.collectionGroup(LINK_CODES).where('digest', '==', digest(code))))
-            .docs;
-        if (!match || match.get('expiresAt').toMillis() <= now) {
+        // Only the one document is locked, so that other accounts' codes are not held up.
+        const [found] = (await db.collectionGroup(LINK_CODES).where('digest', '==', digest(code)).get()).docs;
+        const match = found && (await transaction.get(found.ref));
+        if (!match || match.get('digest') !== digest(code) || match.get('expiresAt').toMillis() <= now) {
             transaction.set(tally, { count: wrongCodes + 1, expiresAt: Timestamp.fromMillis(now + MINUTE) });
             return null;
         }

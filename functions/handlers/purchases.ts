@@ -1,32 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import type { Transaction } from 'firebase-admin/firestore';
 import { hasPro } from '../../src/core/entitlement';
 import { failedWith, ServerError } from '../../src/core/sync/failures';
 import type { Receipt } from '../../src/core/sync/protocol';
 import { changeAccount, openAccount } from '../accounts';
 import type { Context, Handler } from '../context';
 import type { Account } from '../decisions/account';
-import { nextCheck, SOONEST_RECHECK, standingOf, type Purchase } from '../decisions/subscription';
-import { digest, PURCHASES, userDocument } from '../documents';
+import { nextCheck, SOONEST_RECHECK, standingOf, updatedPurchase, type Purchase } from '../decisions/subscription';
+import { digest, PURCHASE_LOCKS, PURCHASES, userDocument } from '../documents';
 
 const purchasesOf = ({ db, caller }: Context) => userDocument(db, caller.userId).collection(PURCHASES);
+const readPurchases = async (context: Context) =>
+    (await purchasesOf(context).get()).docs.map(stored => stored.data() as Purchase);
+
+/**
+ * Accounts that claim one purchase at the same moment meet on a lock document, so one of them runs again and finds
+ * the other's claim. A lock is shared by many purchases and says nothing about any.
+ */
+const requireUnclaimed = async ({ db, caller }: Context, transaction: Transaction, claims: string[]) => {
+    const locks = claims.map(claim => db.collection(PURCHASE_LOCKS).doc(claim.slice(0, 4)));
+    await transaction.getAll(...locks);
+    const holders = await db.collectionGroup(PURCHASES).where('claims', 'array-contains-any', claims).get();
+    if (holders.docs.some(holder => holder.get('userId') !== caller.userId)) {
+        throw new ServerError('purchase-in-use');
+    }
+    locks.forEach(lock => transaction.set(lock, { turn: randomUUID() }));
+};
 
 /** Binds the purchase to the caller's account, unless another holds it or the one that it replaces. */
-const keepPurchase = (context: Context, purchase: Purchase, replacedKey?: string): Promise<Account> =>
+const keepPurchase = (context: Context, told: Purchase): Promise<Account> =>
     changeAccount(context, [], async (ledger, transaction) => {
-        const { db, caller, now } = context;
-        const keys = replacedKey ? [purchase.key, replacedKey] : [purchase.key];
-        const claims = await transaction.get(db.collectionGroup(PURCHASES).where('keys', 'array-contains-any', keys));
-        if (claims.docs.some(claim => claim.get('userId') !== caller.userId)) {
-            throw new ServerError('purchase-in-use');
+        const { caller, now } = context;
+        // Purchases change only together with the user's document, which this transaction has locked.
+        const own = await readPurchases(context);
+        const held = own.find(({ key }) => key === told.key);
+        if (told.claims.some(claim => !held?.claims.includes(claim))) {
+            await requireUnclaimed(context, transaction, told.claims);
         }
-        const own = await transaction.get(purchasesOf(context));
-        const others = own.docs.filter(({ id }) => id !== purchase.key).map(stored => stored.data() as Purchase);
-        const claimed = new Set([...keys, ...(own.docs.find(({ id }) => id === purchase.key)?.get('keys') ?? [])]);
-        transaction.set(purchasesOf(context).doc(purchase.key), {
-            ...purchase,
-            keys: [...claimed],
-            userId: caller.userId,
-        });
-        ledger.account = { ...ledger.account, ...standingOf([purchase, ...others], now) };
+        const purchase = held ? updatedPurchase(held, told) : told;
+        transaction.set(purchasesOf(context).doc(purchase.key), { ...purchase, userId: caller.userId });
+        ledger.account = { ...ledger.account, ...standingOf([purchase, ...own.filter(other => other !== held)], now) };
         return ledger.account;
     });
 
@@ -34,8 +47,9 @@ const askStore = async (context: Context, receipt: Receipt): Promise<Account> =>
     const { verifiers, now } = context;
     const { id, replaces, entitlement, acknowledge } = await verifiers[receipt.store](receipt.token, now);
     const keyOf = (subscriptionId: string) => digest(`${receipt.store}:${subscriptionId}`);
-    const purchase = { key: keyOf(id), receipt, entitlement, recheckAt: nextCheck(entitlement, now) };
-    const account = await keepPurchase(context, purchase, replaces && keyOf(replaces));
+    const claims = (replaces ? [id, replaces] : [id]).map(keyOf);
+    const purchase = { key: keyOf(id), claims, receipt, entitlement, recheckAt: nextCheck(entitlement, now) };
+    const account = await keepPurchase(context, purchase);
     try {
         await acknowledge?.();
         return account;
@@ -60,8 +74,7 @@ export const currentAccount = async (context: Context): Promise<Account> => {
     const isStale = ({ recheckAt }: Account | Purchase) => recheckAt !== null && recheckAt <= context.now;
     let account = await openAccount(context);
     if (isStale(account)) {
-        const purchases = (await purchasesOf(context).get()).docs.map(stored => stored.data() as Purchase);
-        for (const purchase of purchases.filter(isStale)) {
+        for (const purchase of (await readPurchases(context)).filter(isStale)) {
             account = await recheck(context, purchase);
         }
     }

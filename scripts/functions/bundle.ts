@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 import { dependencies, version } from '../../package.json';
 import { fromRoot } from '../paths';
 
-export const functionsManifest = {
+const functionsManifest = {
     name: 'ebbline-functions',
     version,
     private: true,
