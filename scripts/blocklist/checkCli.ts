@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createMatcher, NO_USER_RULES } from '../../src/core/matching/matcher';
-import { fromCaller, runCommand } from './cli';
+import { runCommand } from '../runCommand';
+import { fromCaller } from './cli';
 import { openShippedList } from './shippedList';
 
 void runCommand(() => {

@@ -33,13 +33,3 @@ export const reportCompiled = ({ rules, skipped }: CompiledList): void => {
 
 /** npm runs scripts in the project's root, but people give paths from where they stand. */
 export const fromCaller = (file: string): string => path.resolve(process.env.INIT_CWD ?? '', file);
-
-/** Runs a command, and turns a failure into one line and a failing exit code. */
-export const runCommand = async (command: () => void | Promise<void>): Promise<void> => {
-    try {
-        await command();
-    } catch (error) {
-        console.error((error as Error).message);
-        process.exitCode = 1;
-    }
-};

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { fromCaller, reportCompiled, runCommand } from './cli';
+import { runCommand } from '../runCommand';
+import { fromCaller, reportCompiled } from './cli';
 import { compileBlockList } from './compile';
 import { COMPILED_FOLDER } from './folders';
 

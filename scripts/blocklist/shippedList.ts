@@ -9,7 +9,7 @@ const RULES_FILE = path.join(COMPILED_FOLDER, 'rules.json');
 const changedAt = (file: string): number => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 const isOutdated = (): boolean =>
-    readdirSync(LIST_FOLDER, { recursive: true, encoding: 'utf8' })
+    ['.', ...readdirSync(LIST_FOLDER, { recursive: true, encoding: 'utf8' })]
         .map(name => path.join(LIST_FOLDER, name))
         .some(source => !source.startsWith(COMPILED_FOLDER) && changedAt(source) > changedAt(RULES_FILE));
 

@@ -11,7 +11,8 @@ export interface PublicSource {
 }
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
-const CREDIT_COMMENT = /^[#!].*(title|author|maintain|home ?page|licen[cs]e|copyright|credit).*/gim;
+const PAGE_OR_BINARY = /^\s*<|\0/;
+const CREDIT_COMMENT = /^[#!].*(title|author|maintain|home ?page|licen[cs]e|copyright|credit|https?:).*/gim;
 
 export const isUrl = (address: string): boolean => /^https?:\/\//i.test(address);
 
@@ -37,7 +38,7 @@ export const updatePublicList = async (
 ): Promise<{ size: number; skipped: Skipped[] }> => {
     const text = isUrl(address) ? await download(address) : readFileSync(address, 'utf8');
     const { domains, skipped } = siteListReader()(address, text);
-    if (domains.length === 0 || text.trimStart().startsWith('<')) {
+    if (domains.length === 0 || PAGE_OR_BINARY.test(text)) {
         throw new Error('it is not a list of sites');
     }
 

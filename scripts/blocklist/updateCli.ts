@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import usualSources from '../../blocklist/public-sources.json';
-import { fromCaller, reportCompiled, reportSkipped, runCommand } from './cli';
+import { runCommand } from '../runCommand';
+import { fromCaller, reportCompiled, reportSkipped } from './cli';
 import { compileBlockList } from './compile';
 import { COMPILED_FOLDER, PUBLIC_FOLDER } from './folders';
 import { isUrl, type PublicSource, updatePublicList } from './update';

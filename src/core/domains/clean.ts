@@ -16,7 +16,6 @@ export type DomainProblem =
 /** `hadPath`: the input named a part of the site, so a rule for `domain` covers more than was written. */
 export type CleanedDomain = { ok: true; domain: string; hadPath: boolean } | { ok: false; problem: DomainProblem };
 
-const LONGEST_INPUT = 8192;
 const LONGEST_DOMAIN = 253;
 const LONGEST_LABEL = 63;
 
@@ -48,14 +47,14 @@ const domainProblem = (domain: string, typed: string): DomainProblem | undefined
     if (domain === '') {
         return 'empty';
     }
+    if (domain.length > LONGEST_DOMAIN) {
+        return 'too-long';
+    }
     if (IP_ADDRESS.test(domain)) {
         return 'ip-address';
     }
     if (!LETTERS_AND_DIGITS.test(typed) || /[^a-z0-9.-]/.test(domain)) {
         return 'bad-character';
-    }
-    if (domain.length > LONGEST_DOMAIN) {
-        return 'too-long';
     }
     if (!domain.includes('.')) {
         return 'no-dot';
@@ -66,14 +65,13 @@ const domainProblem = (domain: string, typed: string): DomainProblem | undefined
 };
 
 // In `www.gov.uk` the `www` is the site's own name.
-const withoutWww = (host: string): string =>
-    host.startsWith('www.') && !isRegistrySuffix(host.slice(4)) ? withoutWww(host.slice(4)) : host;
+const withoutWww = (host: string): string => {
+    const bare = host.replace(/^(?:www\.)+/, '');
+    return bare !== host && isRegistrySuffix(bare) ? `www.${bare}` : bare;
+};
 
 /** Turns what someone typed or pasted into the plain domain of a rule, or names why it is not one. */
 export const cleanDomain = (input: string): CleanedDomain => {
-    if (input.length > LONGEST_INPUT) {
-        return { ok: false, problem: 'too-long' };
-    }
     const [, authority = '', rest = ''] = ADDRESS.exec(visibleText(input).trim()) ?? [];
     const typed = authority.replace(/([^:]):\d*$/, '$1');
     const domain = withoutWww(asciiHost(typed));

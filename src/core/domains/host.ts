@@ -11,9 +11,12 @@ const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Drops the soft hyphens, direction marks and zero-width characters that pasted text carries along. */
 export const visibleText = (text: string): string => text.replace(INVISIBLE, '');
 
+// Punycode is slow on long text and can overflow, and no real name is this long.
+const encoded = (name: string): string => (name.length > 1000 ? name : punycode.toASCII(name));
+
 /** A host name as a browser sends it: lower case, international labels in punycode, and no final dot. */
 export const asciiHost = (name: string): string => {
-    const ascii = NON_ASCII.test(name) ? punycode.toASCII(name.normalize('NFKC').toLowerCase()) : name.toLowerCase();
+    const ascii = NON_ASCII.test(name) ? encoded(name.normalize('NFKC').toLowerCase()) : name.toLowerCase();
     return ascii.endsWith('.') ? ascii.slice(0, -1) : ascii;
 };
 
