@@ -3,11 +3,14 @@ export const PAGES = ['interruption', 'panic', 'firstRun', 'popup'] as const;
 export type PageName = (typeof PAGES)[number];
 
 export const pageFile = (page: PageName): string => `${page}.html`;
-export const pageUrl = (page: PageName): string => chrome.runtime.getURL(pageFile(page));
+
+// Asked for a web-accessible file, Chromium gives the changing address instead of the one that the tab ends up at.
+const ownUrl = (file: string): string => chrome.runtime.getURL('') + file;
+
+export const pageUrl = (page: PageName): string => ownUrl(pageFile(page));
 
 /** Safari writes the extension's host in capitals in some places and not in others. */
-export const isOwnUrl = (url: string, file = ''): boolean =>
-    url.toLowerCase().startsWith(chrome.runtime.getURL(file).toLowerCase());
+export const isOwnUrl = (url: string, file = ''): boolean => url.toLowerCase().startsWith(ownUrl(file).toLowerCase());
 
 export const isPage = (url: string, page: PageName): boolean => isOwnUrl(url, pageFile(page));
 

@@ -21,6 +21,12 @@ export const untilReplaced = async (page, leave) => {
 /** As if typed in the address bar. */
 export const navigate = (page, url) => untilReplaced(page, () => page.goto(url));
 
+export const untilClosed = page =>
+    until(
+        () => page.isClosed() || page.evaluate('false').catch(error => error.message.includes('no such frame')),
+        'the tab to close',
+    );
+
 const button = name => `[...document.querySelectorAll('button, [role=button]')].find(
     each => (each.getAttribute('aria-label') ?? each.innerText).trim() === ${JSON.stringify(name)})`;
 
@@ -35,10 +41,8 @@ export const tap = async (page, name, options) => {
             ),
         `the button "${name}"`,
     );
-    await page.mouse.click(x + width / 2, y + height / 2, options).catch(error =>
-        // A button that closes its tab leaves the click unanswered.
-        until(() => page.isClosed(), error.message),
-    );
+    // A button that closes its tab leaves the click unanswered.
+    await page.mouse.click(x + width / 2, y + height / 2, options).catch(() => untilClosed(page));
 };
 
 /** Brings the tab to the front, waits for the button to unlock, and clicks it. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { AuthService } from '../../extension/account/auth';
 import { browserStorage } from '../../extension/background/browserStorage';
 import { startBackground } from '../../extension/background/startBackground';
 import type { BackgroundState } from '../../extension/background/state';
@@ -6,7 +7,7 @@ import type { Engine } from '../../extension/blocking/engine';
 import type { BlockRule } from '../../src/core/records/types';
 import { openDocument } from '../../src/core/storage/document';
 import { DEMO_SITE_DOMAIN } from '../demoSite';
-import { emulatorSettings } from '../emulators';
+import { AUTH_EMULATOR_URL, emulatorSettings } from '../emulators';
 import { serveDevChannel } from './devChannel';
 
 const DEMO_RULE: BlockRule = {
@@ -17,6 +18,11 @@ const DEMO_RULE: BlockRule = {
     createdAt: 0,
     updatedAt: 0,
     deleted: false,
+};
+
+const emulatorAuth: AuthService = {
+    signIn: async (options, customToken) => (await import('./emulatorSignIn')).emulatorSignIn(options, customToken),
+    tokenUrl: `${AUTH_EMULATOR_URL}/securetoken.googleapis.com/v1/token`,
 };
 
 /** Once only, so that what a linked account says later stands. */
@@ -30,7 +36,7 @@ const seed = async ({ records, entitlement }: BackgroundState) => {
 };
 
 export const startDevBackground = (engine: Engine): void => {
-    const background = startBackground(engine, { firebase: emulatorSettings });
+    const background = startBackground(engine, { firebase: emulatorSettings, auth: emulatorAuth });
     if (background) {
         serveDevChannel(background, background.state.then(seed));
     }

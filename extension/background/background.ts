@@ -1,4 +1,5 @@
 import type { FirebaseSettings } from '../../src/services/firebaseSettings';
+import type { AuthService } from '../account/auth';
 import type { BrowserName } from '../blocking/engine';
 import type { PassHook } from '../blocking/interruptions';
 import type { Switchboard } from '../messaging/switchboard';
@@ -9,6 +10,7 @@ import type { BackgroundState } from './state';
 export interface Services {
     /** Null when accounts are not set up. */
     firebase: FirebaseSettings | null;
+    auth: AuthService;
 }
 
 /** The main background, as the parts that build on blocking see it. */

@@ -45,7 +45,10 @@ export const serveLedger = (state: Promise<BackgroundState>, switchboard: Switch
     const begunPlays = openDocument(browserStorage, 'begunPlays', z.array(begunPlaySchema), []);
 
     const close = async (plays: BegunPlay[], events: InterruptionEvent[]) => {
-        await (await state).records.save(events);
+        const { records, appSnapshot, installation } = await state;
+        // Linking and unlinking change the id. A play left open under one account must not land in the next.
+        const { deviceId } = appSnapshot.get() ?? installation.get();
+        await records.save(events.filter(event => event.deviceId === deviceId));
         await (await begunPlays).update(begun => begun.filter(({ id }) => !plays.some(play => play.id === id)));
     };
 

@@ -1,3 +1,4 @@
+import { reportUse } from '../account/reportUse';
 import { startAccount } from '../account/startAccount';
 import type { Engine } from '../blocking/engine';
 import type { PassHook } from '../blocking/interruptions';
@@ -17,6 +18,7 @@ const continueInTab: PassHook = async () => ({ openInApp: false });
 export const startBackground = (engine: Engine, services: Services): Background | null => {
     const isMain = !chrome.extension.inIncognitoContext;
     const switchboard = createSwitchboard(isMain);
+    reportUse(switchboard);
     if (!isMain) {
         startBlocking(engine, followPolicy(switchboard), switchboard, continueInTab);
         return null;

@@ -13,6 +13,8 @@ export interface Gate {
     arrive(tabId: number, url: string): void;
     /** A navigation ended without a page. True if the tab is still waiting for its interruption. */
     fail(tabId: number, url: string): boolean;
+    /** Moves a pass to where its load was sent on and its rules did not reach. True if it is worth another try. */
+    carryPass(tabId: number, url: string): boolean;
     close(tabId: number): void;
     /** The tab's page is sending itself on by script. */
     forward(tabId: number, url: string): void;
@@ -23,6 +25,8 @@ export interface Gate {
     safeSearch(url: string): string | null;
 }
 
+const isWeb = (url: string): boolean => hostOfUrl(url) !== null;
+
 // Browsers try https before http, and fall back.
 const withoutScheme = (url: string): string => url.replace(/^https?:|#.*/g, '');
 const sameAddress = (a: string | undefined, b: string): boolean =>
@@ -30,7 +34,7 @@ const sameAddress = (a: string | undefined, b: string): boolean =>
 
 export const createGate = (scene: Scene): Gate => {
     const { engine, tabs, policy, matcher, headings } = scene;
-    const isBlocked = (url: string) => matcher.matchUrl(url).blocked;
+    const isBlocked = matcher.blocksUrl;
     const sameSite = (a: string, b: string) => matcher.matchUrl(a).domain === matcher.matchUrl(b).domain;
 
     const hold = (tabId: number, url: string) => {
@@ -48,7 +52,7 @@ export const createGate = (scene: Scene): Gate => {
             hold(tabId, url);
             return true;
         }
-        if (hostOfUrl(url) !== null) {
+        if (isWeb(url)) {
             headings.set(tabId, url);
             if (!tabs.get(tabId).stop?.shown) {
                 void replaceStop(scene, tabId, undefined);
@@ -75,7 +79,7 @@ export const createGate = (scene: Scene): Gate => {
                 void setPass(scene, tabId, { url, loaded: false, hops: pass.hops + 1 });
                 return false;
             }
-            if (pass && !pass.loaded) {
+            if (pass?.loaded === false && isWeb(url)) {
                 if (sameAddress(pass.url, url)) {
                     return false;
                 }
@@ -88,7 +92,7 @@ export const createGate = (scene: Scene): Gate => {
 
         arrive: (tabId, url) => {
             const { pass, stop } = tabs.get(tabId);
-            const usesPass = pass?.loaded === false && hostOfUrl(url) !== null;
+            const usesPass = pass?.loaded === false && isWeb(url);
             if (usesPass || pass?.loaded) {
                 void setPass(scene, tabId, usesPass ? { ...pass, loaded: true } : undefined);
             }
@@ -109,7 +113,16 @@ export const createGate = (scene: Scene): Gate => {
             if (pass?.loaded === false && (pass.hops === 0 || sameAddress(pass.url, url))) {
                 void setPass(scene, tabId, undefined);
             }
-            return !stop?.shown && sameAddress(stop?.url ?? undefined, url);
+            return stop !== undefined && !stop.shown;
+        },
+
+        carryPass: (tabId, url) => {
+            const { pass } = tabs.get(tabId);
+            const moves = pass?.loaded === false && isBlocked(url) && (pass.hops > 0 || !sameSite(pass.url, url));
+            if (moves) {
+                void setPass(scene, tabId, { ...pass, url });
+            }
+            return moves;
         },
 
         close: tabId => {

@@ -56,6 +56,7 @@ export const openInterruption = async (scene: Scene, tabId: number): Promise<Vie
         await setPass(scene, tabId, { ...pass, hops: pass.hops + 1 });
         return { kind: 'continue', url: pass.url };
     }
+    void setPass(scene, tabId, undefined);
     void forgetVisit(scene, stop);
 
     const url = headings.get(tabId) ?? (stop?.outcome ? null : stop?.url);
@@ -95,7 +96,7 @@ export const decide = async (scene: Scene, tabId: number, outcome: Outcome): Pro
 
 export const proceed = async (scene: Scene, tabId: number, beforePass: PassHook): Promise<View> => {
     const { url, play, outcome } = scene.tabs.get(tabId).stop ?? {};
-    if (!url || (play && scene.policy.pro && outcome !== 'bypassed')) {
+    if (!url || (scene.policy.pro && outcome !== 'bypassed')) {
         return OVER;
     }
     const handedOver = play && (await beforePass({ id: play.id, url }).catch(() => undefined));

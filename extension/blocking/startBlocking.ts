@@ -13,7 +13,7 @@ import { decide, leave, openInterruption, openPanic, proceed, suggest, type Pass
 import type { Scene } from './scene';
 import { openTabMemory } from './tabMemory';
 
-const readBuiltInList = async (): Promise<BuiltInList> => {
+export const readBuiltInList = async (): Promise<BuiltInList> => {
     const read = (file: string) => fetch(chrome.runtime.getURL(file));
     const [index, rules] = await Promise.all([read(FILES.listIndex), read(FILES.listRules)]);
     return openBuiltInList(await index.arrayBuffer(), (await rules.json()) as ListRules);

@@ -1,12 +1,13 @@
 import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CATALOGUE } from '../../src/assets/content/catalogue';
 import Player from '../../src/components/player/Player';
+import SuggestButton from '../../src/components/SuggestButton';
 import { MediaContext } from '../../src/context/MediaContext';
 import { planPlay } from '../../src/core/player/plan';
 import type { Outcome } from '../../src/core/records/vocabulary';
 import { browserMedia } from '../media/browserMedia';
 import { interruptionChannel, type PlayView } from '../messaging/interruptionChannel';
-import SuggestButton from './SuggestButton';
 
 interface TabPlayerProps {
     view: PlayView;
@@ -16,7 +17,10 @@ interface TabPlayerProps {
 // An item that is not noted only comes round again sooner.
 const noteShown = (itemId: string) => interruptionChannel.ask('itemShown', itemId).catch(() => undefined);
 
+const suggest = () => interruptionChannel.ask('suggest');
+
 const TabPlayer: FC<TabPlayerProps> = ({ view: { tuning, rotation, reason, guessed }, onDone }) => {
+    const { t } = useTranslation('interruption');
     const [plan] = useState(() => planPlay(tuning, CATALOGUE, rotation, Math.random));
     return (
         <MediaContext value={browserMedia}>
@@ -25,7 +29,7 @@ const TabPlayer: FC<TabPlayerProps> = ({ view: { tuning, rotation, reason, guess
                 tuning={tuning}
                 reason={reason ?? undefined}
                 counted
-                extraAction={guessed ? <SuggestButton /> : undefined}
+                extraAction={guessed && <SuggestButton textOf={status => t(`suggest.${status}`)} onSuggest={suggest} />}
                 onItemShown={noteShown}
                 onOutcome={outcome => interruptionChannel.ask('decide', outcome)}
                 onDone={onDone}

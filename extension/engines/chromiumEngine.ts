@@ -1,6 +1,6 @@
 import type { Engine } from '../blocking/engine';
 import type { Pass } from '../blocking/tabMemory';
-import { isPage, pageFile, pageUrl } from '../files';
+import { pageFile, pageUrl } from '../files';
 import {
     allow,
     FIRST_FREE_ID,
@@ -76,9 +76,7 @@ export const chromiumEngine: Engine = {
             { urls: ['*://*/*'], types: ['main_frame'] },
         );
         chrome.webNavigation.onErrorOccurred.addListener(async ({ frameId, tabId, url, error }) => {
-            // Chromium refuses to reload the interruption page when a site's link first led to it.
-            const waiting =
-                frameId === 0 && (isPage(url, 'interruption') || (await atGate(gate => gate.fail(tabId, url))));
+            const waiting = frameId === 0 && (await atGate(gate => gate.fail(tabId, url)));
             if (waiting && error !== 'net::ERR_ABORTED') {
                 await interrupt(tabId);
             }

@@ -68,11 +68,11 @@ export const safariEngine: Engine = {
         chrome.webNavigation.onErrorOccurred.addListener(
             ({ frameId, tabId, url }) =>
                 frameId === 0 &&
-                atGate(async gate => {
-                    const stopped = gate.redirect(tabId, url);
-                    gate.fail(tabId, url);
-                    return stopped && interrupt(tabId);
-                }),
+                atGate(
+                    async gate =>
+                        (gate.carryPass(tabId, url) || gate.redirect(tabId, url) || gate.fail(tabId, url)) &&
+                        interrupt(tabId),
+                ),
         );
     },
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { build as esbuild } from 'esbuild';
-import type { Rolldown } from 'vite';
+import type { InlineConfig, Rolldown } from 'vite';
 import { pageFile, PAGES } from '../../extension/files';
 import fontSources from '../../src/assets/fonts.json';
 import { fromRoot } from '../paths';
@@ -26,23 +26,20 @@ export const bundleScript = async (entry: string): Promise<string> => {
 /** The pages with their scripts, media and fonts. They are the same in every build. */
 export const bundlePages = async (): Promise<Files> => {
     const vite = await import('vite');
-    const { output } = (await vite.build({
-        ...reactNativeWebConfig('production'),
+    const config = vite.mergeConfig(reactNativeWebConfig('production'), {
         root: fromRoot(),
         publicDir: false,
         build: {
             write: false,
-            assetsInlineLimit: 0,
             chunkSizeWarningLimit: 1000,
             modulePreload: { polyfill: false },
             rolldownOptions: {
-                // React's "use client" means nothing without a server.
-                checks: { moduleLevelDirective: false },
                 input: Object.fromEntries(PAGES.map(page => [page, fromRoot(`extension/pages/${page}.tsx`)])),
                 output: { entryFileNames: 'pages/[name].js', chunkFileNames: 'pages/[name]-[hash].js' },
             },
         },
-    })) as Rolldown.RolldownOutput;
+    } satisfies InlineConfig);
+    const { output } = (await vite.build(config)) as Rolldown.RolldownOutput;
 
     return Object.fromEntries([
         ...output.map(file => [file.fileName, file.type === 'chunk' ? file.code : file.source]),

@@ -2,7 +2,8 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { BROWSERS } from '../../extension/blocking/engine';
-import { fromCaller, reportSkipped, runCommand } from '../blocklist/cli';
+import { fromCaller, reportSkipped } from '../blocklist/cli';
+import { runCommand } from '../runCommand';
 import { buildExtension } from './build';
 
 const USAGE = `Usage: release|dev [LIST_FILE...] [--out FOLDER] [--browser ${BROWSERS.join('|')}]`;

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { runCommand } from '../blocklist/cli';
 import { startEmulators } from '../emulators/start';
 import { fromRoot } from '../paths';
+import { runCommand } from '../runCommand';
 import { findFirefox, FIREFOX_MISSING } from './driver/launch';
 
 void runCommand(async () => {

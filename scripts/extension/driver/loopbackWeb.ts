@@ -13,6 +13,7 @@ export interface LoopbackWeb {
     port: number;
     /** By `host/path`. Any other address gets a page with the heading "Site". */
     routes: Map<string, Route>;
+    requests: { host: string; path: string }[];
     /** The `host/path?query` of each request to the domain or below it, apart from favicons. */
     requestsTo(domain: string): string[];
     /** The hosts named in TLS handshakes. */
@@ -26,7 +27,7 @@ const PLAIN_SITE = '<!doctype html><title>Site</title><h1>Site</h1>';
 
 export const startLoopbackWeb = async (): Promise<LoopbackWeb> => {
     const routes = new Map<string, Route>();
-    const requests: { host: string; path: string }[] = [];
+    const requests: LoopbackWeb['requests'] = [];
     const handshakes: string[] = [];
     const sockets = new Set<net.Socket>();
 
@@ -65,6 +66,7 @@ export const startLoopbackWeb = async (): Promise<LoopbackWeb> => {
     return {
         port: (listener.address() as net.AddressInfo).port,
         routes,
+        requests,
         handshakes,
         requestsTo: domain =>
             requests

@@ -1,0 +1,109 @@
+import { BLOCKED_URL, browserForBlocking, redirectTo } from '../support/blockingSetup';
+import {
+    addressOf,
+    navigate,
+    press,
+    shownIn,
+    until,
+    untilReplaced,
+    untilShown,
+    untilText,
+} from '../support/extensionPage';
+import { aRule } from '../support/records';
+
+const extension = browserForBlocking({ restartable: true });
+
+const tabWithPlayer = () =>
+    until(async () => {
+        for (const page of await extension.browser.pages()) {
+            if (await page.evaluate(`!!document.querySelector('[data-testid^=player-]')`).catch(() => false)) {
+                return page;
+            }
+        }
+    }, 'a tab with the player');
+
+test('a site that cached itself in a service worker is interrupted, and "Open anyway" still works', async () => {
+    extension.web.routes.set('cached.example/worker.js', response =>
+        response.setHeader('content-type', 'text/javascript').end(`onfetch = event => event.respondWith(
+            event.request.mode === 'navigate'
+                ? new Response('<h1>Cached</h1>', { headers: { 'content-type': 'text/html' } })
+                : fetch(event.request));`),
+    );
+    const first = await extension.open('https://cached.example/');
+    await first.evaluate(
+        `navigator.serviceWorker.register('/worker.js').then(() => navigator.serviceWorker.ready).then(() => {})`,
+    );
+    await navigate(first, 'https://cached.example/again');
+    expect(await shownIn(first)).toBe('Cached');
+    await until(() => first.evaluate(`getComputedStyle(document.documentElement).opacity === '1'`));
+    await first.close();
+    await extension.save(aRule('cached.example'));
+
+    const page = await extension.open('https://cached.example/later');
+    await press(page, 'Open anyway');
+    await untilShown(page, 'Cached');
+    expect(await page.evaluate(`fetch('/through-worker').then(response => response.ok)`)).toBe(true);
+    expect(await extension.events()).toMatchObject([{ triggerDomain: 'cached.example', outcome: 'bypassed' }]);
+
+    await untilReplaced(page, () => page.evaluate('location.reload()'));
+    await untilShown(page, 'player');
+});
+
+test('Back to a page that was opened anyway is interrupted', async () => {
+    const page = await extension.openedAnyway();
+    await navigate(page, 'https://news.example/');
+    await page.evaluate('history.back()');
+
+    await untilShown(page, 'player');
+    expect(extension.web.requestsTo('adult.example')).toHaveLength(1);
+});
+
+test('a blocked address that starts the browser, with the site out of reach, is interrupted from saved rules', async () => {
+    extension.web.routes.set('adult.example/offline', response => response.destroy());
+    await extension.restart({ args: ['https://adult.example/offline'] });
+
+    await press(await tabWithPlayer(), "I'm good");
+    expect(await extension.untilEvents(1)).toMatchObject([{ triggerDomain: 'adult.example', outcome: 'resisted' }]);
+});
+
+describe('private windows', () => {
+    const openPrivately = async url => {
+        await extension.evaluate(`chrome.windows.create({ incognito: true, url: '${url}' }).then(() => {})`);
+        return tabWithPlayer();
+    };
+
+    beforeAll(() => extension.allowPrivateWindows());
+
+    test('get the real player and one event, even behind a redirect', async () => {
+        extension.web.routes.set('short.example/', redirectTo(BLOCKED_URL));
+        const page = await openPrivately('https://short.example/');
+        expect(extension.web.requestsTo('adult.example')).toEqual([]);
+
+        await press(page, 'Open anyway');
+        await untilShown(page, 'Site');
+        expect(await addressOf(page)).toBe(BLOCKED_URL);
+        expect(await extension.outcomes()).toEqual(['bypassed']);
+    });
+
+    test("and normal ones lose none of each other's events, with the main background asleep", async () => {
+        const hidden = await openPrivately('https://private.xxx/');
+        const normal = await extension.interrupted('https://normal.xxx/');
+        await extension.stopBackground();
+
+        await press(hidden, "I'm good");
+        await untilText(hidden, 'You let it pass.');
+        await press(normal, "I'm good");
+        await untilText(normal, 'You let it pass.');
+        await extension.stopBackground();
+        expect((await extension.events()).map(event => event.triggerDomain)).toEqual(['private.xxx', 'normal.xxx']);
+    });
+
+    test('closing the last one during the interruption gives an abandoned event by the next start', async () => {
+        const page = await openPrivately(BLOCKED_URL);
+        await extension.untilBegun(1);
+        await page.close();
+        await extension.restart();
+        await extension.untilEvents(1);
+        expect(await extension.outcomes()).toEqual(['abandoned']);
+    });
+});
