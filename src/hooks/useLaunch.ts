@@ -2,6 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { useCallback, useEffect, useState } from 'react';
 import { readAppLink, type AppLink } from '../core/appLinks';
 import { openStore, type AppStore } from '../store/openStore';
+import { launchedByLink } from '../store/sessionSlice';
 import type { Services } from '../types/services';
 
 type Launch = { state: 'loading' } | { state: 'failed' } | { state: 'ready'; store: AppStore; link: AppLink | null };
@@ -11,7 +12,12 @@ export const useLaunch = (services: Services, i18n: I18n): [Launch, () => void] 
     const start = useCallback(() => {
         setLaunch({ state: 'loading' });
         Promise.all([openStore(services, i18n), services.links.initial()]).then(
-            ([store, url]) => setLaunch({ state: 'ready', store, link: readAppLink(url) }),
+            ([store, url]) => {
+                if (url !== null) {
+                    store.dispatch(launchedByLink(url));
+                }
+                setLaunch({ state: 'ready', store, link: readAppLink(url) });
+            },
             () => setLaunch({ state: 'failed' }),
         );
     }, [services, i18n]);

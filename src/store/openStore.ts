@@ -10,7 +10,7 @@ import { abandonKilledPlays } from './plays';
 import { startProtection } from './protection/start';
 import { RECORD_TYPES, recordsChanged } from './recordsSlice';
 import { rootReducer, storedSlices } from './rootReducer';
-import { flashed } from './sessionSlice';
+import { cameToForeground, flashed } from './sessionSlice';
 import type { StoreContext } from './types';
 
 const createAppStore = (context: StoreContext) =>
@@ -26,8 +26,7 @@ const createAppStore = (context: StoreContext) =>
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
-/** Resolves once everything on the device is loaded. It never waits for the network. */
-export const openStore = async (services: Services, i18n: I18n): Promise<AppStore> => {
+const loadStore = async (services: Services, i18n: I18n): Promise<AppStore> => {
     const [records, device] = await Promise.all([openRecordStore(services.storage), services.device.identify()]);
     const store = createAppStore({ services, records, documents: new Map(), device, i18n });
     const { dispatch } = store;
@@ -49,4 +48,20 @@ export const openStore = async (services: Services, i18n: I18n): Promise<AppStor
 
     [abandonKilledPlays, startMilestoneNotifications, startProtection, startAccount].forEach(start => dispatch(start));
     return store;
+};
+
+// On Android, JavaScript outlives the activity. A second store would write over the first one's records.
+const opened = new WeakMap<Services, Promise<AppStore>>();
+
+/** Resolves once everything on the device is loaded. It never waits for the network. */
+export const openStore = async (services: Services, i18n: I18n): Promise<AppStore> => {
+    const kept = opened.get(services);
+    if (kept) {
+        (await kept).dispatch(cameToForeground());
+        return kept;
+    }
+    const opening = loadStore(services, i18n);
+    opened.set(services, opening);
+    opening.catch(() => opened.delete(services));
+    return opening;
 };

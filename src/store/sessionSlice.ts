@@ -14,6 +14,8 @@ interface SessionState {
 const currentTimeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export const cameToForeground = createAction('session/cameToForeground', () => ({ payload: currentTimeZone() }));
+/** Sent each time the app's window is created, with the link that opened it. */
+export const launchedByLink = createAction<string>('session/launchedByLink');
 export const wentToBackground = createAction('session/wentToBackground');
 
 const slice = createSlice({
