@@ -1,6 +1,9 @@
-import Text from '../../src/components/Text';
-import { common } from '../../src/constants/copy/common';
 import { companion } from '../../src/constants/copy/companion';
+import { home } from '../../src/constants/copy/home';
+import PopupPage from '../components/PopupPage';
 import { mountPage } from './mountPage';
 
-mountPage(<Text variant="title">{common.appName}</Text>, { companion });
+// The browser fits a popup to its content.
+document.documentElement.style.height = 'auto';
+
+mountPage(<PopupPage />, { companion, home });

@@ -1,0 +1,38 @@
+import { grantPro } from '../support/accounts';
+import { press, textOf, until, untilShown, untilText } from '../support/extensionPage';
+import { browserForLinking, onServer } from '../support/linkingSetup';
+import { expectShown } from '../support/pageAudit';
+
+const extension = browserForLinking({ restartable: true });
+
+const untilReported = (account, field, value) =>
+    until(async () => (await onServer(account, 'device'))[0][field] === value, `a heartbeat with ${field} ${value}`);
+
+test('set-up opens on install and follows each step live, and the heartbeat tells the phone the same', async () => {
+    const installed = await extension.tabAt('firstRun.html');
+    await expectShown(installed, '1 of 4 done', 'setup-new');
+
+    const account = await extension.link();
+    await expectShown(installed, '2 of 4 done', 'setup-linked');
+    await untilReported(account, 'coversPrivateWindows', false);
+
+    await extension.allowPrivateWindows();
+    const page = await extension.tabAt('firstRun.html');
+    await untilText(page, '3 of 4 done');
+    await untilReported(account, 'coversPrivateWindows', true);
+
+    await press(page, 'Open the test address');
+    await untilShown(await extension.tabAt('interruption.html'), 'Protection works');
+    await expectShown(page, 'You are set', 'setup-done');
+    expect(await extension.events()).toEqual([]);
+
+    await extension.revokeSiteAccess();
+    await untilText(page, 'Allow on all sites');
+    expect(await textOf(page)).not.toContain('You are set');
+    await untilReported(account, 'extensionEnabled', false);
+    await expectShown(await extension.popupOver(), 'Site access is off', 'popup-no-site-access');
+
+    await grantPro(account, 'expired');
+    await extension.sync();
+    await expectShown(page, 'Pro is not active', 'setup-expired-no-site-access');
+});

@@ -1,0 +1,30 @@
+import type { QueueEntry } from '../../src/core/native/queue';
+
+// What Safari on iOS and the app's Swift handler say to each other. docs/ios.md describes the other side.
+
+interface AppMessages {
+    snapshot(heartbeat: { siteAccess: boolean; privateWindows: boolean }): { snapshot?: string };
+    enqueue(batch: { items: QueueItem[] }): object;
+    pass(pass: { id: string; url: string }): { openInApp?: boolean };
+}
+
+export interface QueueItem {
+    id: string;
+    json: string;
+}
+
+/** Only `storage` is worth another try. */
+type AppError = 'unsupportedVersion' | 'badRequest' | 'storage';
+
+export const ITEMS_PER_MESSAGE = 100;
+
+export const queueItem = (entry: QueueEntry): QueueItem => ({
+    id: entry.kind === 'event' ? entry.event.id : crypto.randomUUID(),
+    json: JSON.stringify(entry),
+});
+
+export const askApp = <Type extends keyof AppMessages>(
+    type: Type,
+    fields: Parameters<AppMessages[Type]>[0],
+): Promise<ReturnType<AppMessages[Type]> & { error?: AppError }> =>
+    chrome.runtime.sendNativeMessage('app.ebbline', { version: 1, type, ...fields });
