@@ -1,1 +1,52 @@
-export const devices = {} as const;
+export const devices = {
+    title: 'Devices',
+    signedOut: { title: 'Link your computer', body: 'Sign in to share your block list and streak with a browser.' },
+    needsPro: 'Linking a browser, and blocking in it, come with Pro.',
+    empty: { title: 'No devices yet', body: 'Each phone and browser that you link shows here.' },
+    hint: 'Ebbline also blocks in Chrome, Edge, Firefox and Safari on your computer.',
+    thisPhone: 'This phone',
+    lastSeen: 'Last seen {{ago}}',
+    health: {
+        locked: 'Blocking is off without Pro',
+        silent: 'Not heard from for over 48 hours',
+        blockingOff: 'Blocking is off',
+        privateWindowsUncovered: 'Private windows aren’t covered',
+        protected: 'Blocking is on',
+    },
+    rename: {
+        action: 'Rename',
+        spoken: 'Rename {{name}}',
+        title: 'Rename device',
+        label: 'Name',
+        blank: 'Give it a name.',
+    },
+    unlink: {
+        action: 'Unlink',
+        spoken: 'Unlink {{name}}',
+        title: 'Unlink this browser?',
+        body: '{{name}} stops blocking and forgets your data, once it and this phone have been online. Your history stays.',
+    },
+    remove: {
+        action: 'Remove',
+        spoken: 'Remove {{name}}',
+        title: 'Remove from this list?',
+        body: 'This doesn’t sign {{name}} out. If it’s still in use, it will show here again.',
+    },
+    link: {
+        action: 'Link a browser',
+        steps: 'Add the Ebbline extension to the browser on your computer, then enter this code there.',
+        making: 'Making a code',
+        expiresIn: 'Works once. Expires in {{time}}',
+        renew: 'Make a new code',
+        limits: 'A linked browser never sees your notes or the sites from your other devices.',
+        linked: '{{name}} is linked.',
+        problems: {
+            expired: 'That code has expired.',
+            unreachable: 'We couldn’t reach the server. Check your connection and try again.',
+            unauthenticated: 'Sign in again, in Settings, to link a browser.',
+            'pro-required': 'Linking a browser comes with Pro.',
+            'too-many-links': 'You have linked as many browsers as an account can. Unlink one first.',
+            other: 'A code could not be made. Try again in a moment.',
+        },
+    },
+} as const;

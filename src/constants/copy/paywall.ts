@@ -1,1 +1,37 @@
-export const paywall = {} as const;
+export const paywall = {
+    title: 'Ebbline Pro',
+    headline: 'A pause between the urge and the page',
+    benefits: {
+        blocking: { title: 'Blocking', body: 'Adult sites don’t load, on phone or computer.' },
+        styles: { title: 'Your own interruption', body: 'Memes, stoic or the ick, tuned your way.' },
+        sync: { title: 'Every device', body: 'One streak, one block list, one set of stats.' },
+    },
+    free: 'Panic and your progress on this phone are always free.',
+    plans: 'Plans',
+    names: { month: 'Monthly', year: 'Yearly' },
+    prices: { month: '{{price}} a month', year: '{{price}} a year' },
+    saving: 'Save {{percent, number}}%',
+    loading: 'Loading plans',
+    subscribe: 'Subscribe',
+    signInFirst: 'Sign in to subscribe',
+    terms: '{{price}}. Renews until you cancel in your app store.',
+    restore: 'Restore purchases',
+    waiting: 'Waiting for the store',
+    confirming: 'Confirming your purchase',
+    unavailable: { title: 'Purchases are unavailable', body: 'This build can’t take a subscription.' },
+    unconfirmed: {
+        title: 'Your purchase is safe',
+        body: 'We couldn’t confirm it yet, and we’ll keep trying. There’s no need to buy again.',
+        action: 'Check again',
+    },
+    active: { title: 'Pro is on', body: 'Blocking, your styles and sync are ready on every device you link.' },
+    outcomes: {
+        ended: 'That subscription has ended. Pick a plan to start again.',
+        inUse: 'That subscription belongs to another Ebbline account. Sign in to that one to use it.',
+        invalid: 'The store didn’t recognise that purchase. Try restoring it, or contact support.',
+        nothingToRestore: 'The store has no subscription to restore.',
+        cancelled: 'Cancelled. You weren’t charged.',
+        refused: 'The store declined the purchase. You weren’t charged.',
+        unreachable: 'We couldn’t reach the store. Check your connection and try again.',
+    },
+} as const;

@@ -1,0 +1,125 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Laptop from 'lucide-react-native/icons/laptop';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import Box from '../../components/Box';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import ConfirmPopup from '../../components/ConfirmPopup';
+import Field from '../../components/Field';
+import Glyph from '../../components/Glyph';
+import Text from '../../components/Text';
+import { deviceHealth, type DeviceHealth } from '../../core/protection/deviceHealth';
+import type { Device } from '../../core/records/types';
+import { LIMITS, textLength } from '../../core/records/vocabulary';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useNow } from '../../hooks/useNow';
+import { usePro } from '../../hooks/usePro';
+import { changeDevice, selectIsOnThisPhone } from '../../store/account/devices';
+import type { Hue } from '../../theme';
+import { formatAgo } from '../../utils/formatTime';
+
+interface DeviceCardProps {
+    device: Device;
+}
+
+const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
+    const { t } = useTranslation(['common', 'devices']);
+    const dispatch = useAppDispatch();
+    const now = useNow();
+    const health = deviceHealth(device, usePro(), now);
+    const isHere = useAppSelector(state => selectIsOnThisPhone(state, device));
+    const [asking, setAsking] = useState<'rename' | 'part' | null>(null);
+    const close = () => setAsking(null);
+    const { id, kind, label: name } = device;
+    const parting = kind === 'desktop_ext' ? 'unlink' : 'remove';
+    const { ink, wash } = looks[health];
+
+    return (
+        <Card padding="none">
+            <Box flexDirection="row" alignItems="flex-start" gap="m" padding="m">
+                <Box padding="s" borderRadius="pill" backgroundColor={wash}>
+                    <Glyph shape={glyphs[kind]} color={ink} />
+                </Box>
+                <Box accessible flex={1}>
+                    <Text variant="heading">{name}</Text>
+                    <Text variant="label" color={ink}>
+                        {t(`devices:health.${health}`)}
+                    </Text>
+                    <Text variant="caption">
+                        {isHere && kind === 'phone'
+                            ? t('devices:thisPhone')
+                            : t('devices:lastSeen', { ago: formatAgo(now - device.lastSeenAt, t) })}
+                    </Text>
+                </Box>
+            </Box>
+            <Box flexDirection="row" flexWrap="wrap" justifyContent="flex-end" borderTopWidth={1} borderColor="border">
+                {!isHere && (
+                    <Button
+                        variant="quiet"
+                        label={t(`devices:${parting}.action`)}
+                        spokenLabel={t(`devices:${parting}.spoken`, { name })}
+                        onPress={() => setAsking('part')}
+                    />
+                )}
+                <Button
+                    variant="quiet"
+                    label={t('devices:rename.action')}
+                    spokenLabel={t('devices:rename.spoken', { name })}
+                    onPress={() => setAsking('rename')}
+                />
+            </Box>
+            {asking === 'rename' && <RenamePopup device={device} onClose={close} />}
+            {asking === 'part' && (
+                <ConfirmPopup
+                    title={t(`devices:${parting}.title`)}
+                    body={t(`devices:${parting}.body`, { name })}
+                    confirmLabel={t(`devices:${parting}.action`)}
+                    variant="danger"
+                    onConfirm={() => dispatch(changeDevice(id, { deleted: true }))}
+                    onClose={close}
+                />
+            )}
+        </Card>
+    );
+};
+
+const RenamePopup: FC<DeviceCardProps & { onClose: () => void }> = ({ device, onClose }) => {
+    const { t } = useTranslation(['devices', 'common']);
+    const dispatch = useAppDispatch();
+    const [label, setLabel] = useState(device.label);
+    const isBlank = !/[^\s\p{Cf}]/u.test(label);
+    return (
+        <ConfirmPopup
+            title={t('rename.title')}
+            confirmLabel={t('common:save')}
+            disabled={isBlank || textLength(label) > LIMITS.deviceLabel}
+            hasDraft={!isBlank && label !== device.label}
+            onConfirm={() => dispatch(changeDevice(device.id, { label: label.trim() }))}
+            onClose={onClose}>
+            <Field
+                label={t('rename.label')}
+                value={label}
+                error={isBlank ? t('rename.blank') : null}
+                limit={LIMITS.deviceLabel}
+                onChangeText={setLabel}
+                selectTextOnFocus
+            />
+        </ConfirmPopup>
+    );
+};
+
+const glyphs = { phone: Smartphone, browser_ext: Compass, desktop_ext: Laptop };
+
+const warning = { ink: 'coral', wash: 'coralWash' } as const;
+
+const looks: Record<DeviceHealth, { ink: Hue; wash: Hue }> = {
+    protected: { ink: 'green', wash: 'greenWash' },
+    locked: { ink: 'muted', wash: 'raised' },
+    silent: warning,
+    blockingOff: warning,
+    privateWindowsUncovered: warning,
+};
+
+export default DeviceCard;

@@ -1,0 +1,85 @@
+import { isOwnWork } from '../../core/account/ownRecords';
+import { ServerError } from '../../core/sync/failures';
+import type { Server } from '../../core/sync/protocol';
+import { startSyncScheduler, type SyncScheduler } from '../../core/sync/scheduler';
+import { openSyncClient } from '../../core/sync/syncClient';
+import type { SyncClient } from '../../core/sync/types';
+import type { AppThunk, StoreContext } from '../types';
+import { selectAccount } from './selectors';
+import { NOT_SYNCING, storedEntitlement, syncChanged } from './state';
+
+interface Running {
+    client: SyncClient;
+    scheduler: SyncScheduler;
+}
+
+const running = new WeakMap<StoreContext, Promise<Running>>();
+
+const startTimer = (job: () => void, delay: number) => {
+    const timer = setTimeout(job, delay);
+    return () => clearTimeout(timer);
+};
+
+/** Throws when signed out. */
+export const accountServer: AppThunk<Server> = (_dispatch, getState, { services }) => {
+    const account = selectAccount(getState());
+    if (!account || !services.auth) {
+        throw new ServerError('unauthenticated');
+    }
+    return services.auth.serverFor(account.id);
+};
+
+const open =
+    (accountId: string): AppThunk<Promise<Running>> =>
+    async (dispatch, _getState, { services, records }) => {
+        const client = await openSyncClient({
+            accountId,
+            server: dispatch(accountServer),
+            storage: services.storage,
+            store: records,
+            now: () => Date.now(),
+            saveEntitlement: entitlement => dispatch(storedEntitlement.update(() => entitlement)),
+        });
+        dispatch(syncChanged(client.status()));
+        client.subscribe(status => dispatch(syncChanged(status)));
+        return { client, scheduler: startSyncScheduler({ client, startTimer, random: Math.random }) };
+    };
+
+/** Starts sync if it is not running. Signed out it does nothing, and it never rejects: failures are in the status. */
+const withScheduler =
+    (job: (scheduler: SyncScheduler) => unknown): AppThunk =>
+    async (dispatch, getState, context) => {
+        const account = selectAccount(getState());
+        if (!account) {
+            return;
+        }
+        const opening = running.get(context) ?? dispatch(open(account.id));
+        running.set(context, opening);
+        await opening.then(
+            ({ scheduler }) => job(scheduler),
+            () => {
+                running.delete(context);
+                dispatch(syncChanged({ ...NOT_SYNCING, error: 'storage' }));
+            },
+        );
+    };
+
+export const syncNow = withScheduler(scheduler => scheduler.syncNow());
+export const setInUse = (inUse: boolean) => withScheduler(scheduler => scheduler.setInUse(inUse));
+
+/** Stops sync for good, and clears the records and whose they were. */
+export const eraseSynced: AppThunk = async (dispatch, _getState, context) => {
+    const sync = await running.get(context);
+    sync?.scheduler.stop();
+    await sync?.client.erase();
+    dispatch(syncChanged(NOT_SYNCING));
+};
+
+/** Lets sync start afresh after `eraseSynced`. */
+export const releaseSync: AppThunk<void> = (_dispatch, _getState, context) => {
+    running.delete(context);
+};
+
+/** How many of the person's changes exist only on this phone. */
+export const countUnsynced: AppThunk<number> = (_dispatch, _getState, { records }) =>
+    records.pending().filter(isOwnWork).length;
