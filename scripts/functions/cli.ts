@@ -1,4 +1,8 @@
 import { fromRoot } from '../paths';
+import { runCommand } from '../runCommand';
 import { buildRelease } from './release';
 
-void buildRelease(fromRoot('dist/functions')).then(() => console.log('Built dist/functions.'));
+void runCommand(async () => {
+    await buildRelease(fromRoot('dist/functions'));
+    console.log('Built dist/functions.');
+});

@@ -21,7 +21,7 @@ export const CALL_REFUSALS = [
 /** Why the server turned down one record of a push. The others were still taken. */
 export const RECORD_REFUSALS = ['malformed', 'not-allowed', 'pro-required', 'too-many-rules', 'account-full'] as const;
 
-export type CallRefusal = (typeof CALL_REFUSALS)[number];
+type CallRefusal = (typeof CALL_REFUSALS)[number];
 export type RecordRefusal = (typeof RECORD_REFUSALS)[number];
 
 /** After `unreachable` or `server-error` the call may or may not have taken effect. */
