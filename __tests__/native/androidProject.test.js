@@ -72,6 +72,7 @@ test('every resource that is named exists, and every one that exists is used', (
     const named = [
         ...captures([manifest, ...resources.map(({ xml }) => xml)].join(), /@(\w+)\/([\w.]+)/g),
         ...captures(allKotlin, /(?<!android\.)\bR\.(\w+)\.(\w+)/g),
+        `drawable/${/smallIcon: '(\w+)'/.exec(read('src/services/device/notifications.ts'))[1]}`,
     ];
     const fromAppCompat = name => name.includes('/abc_');
 

@@ -14,12 +14,16 @@ export const notifications: NotificationService = {
     isPermitted: async () => permits(await notifee.getNotificationSettings()),
     requestPermission: async () => permits(await notifee.requestPermission()),
     replaceScheduled: async (scheduled, topic) => {
+        if (scheduled.length === 0) {
+            // After a sign-out, one that is already showing must go too.
+            return notifee.cancelAllNotifications();
+        }
         await notifee.cancelTriggerNotifications();
         const channelId = await notifee.createChannel({ id: 'milestones', name: topic });
         for (const { id, at, title, body } of scheduled) {
             const android = {
                 channelId,
-                smallIcon: 'ic_notification',
+                smallIcon: 'mark',
                 visibility: AndroidVisibility.PRIVATE,
                 pressAction: { id: 'default' },
             };
