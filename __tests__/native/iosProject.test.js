@@ -124,6 +124,14 @@ describe('the app', () => {
         expect(new Set(named)).toEqual(new Set(readIos('Ebbline.xcconfig').match(/^EBBLINE_\w+/gm)));
     });
 
+    // Without one, iOS ends the app when a page asks, and App Store Connect refuses libraries that only link the API.
+    test.each(['Camera', 'LocationWhenInUse', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'])(
+        'gives a purpose for %s',
+        resource => {
+            expect(app.info[`NS${resource}UsageDescription`]).toMatch(/page that you opened/);
+        },
+    );
+
     test('registers every font', () => {
         expect(app.info.UIAppFonts).toEqual(baseNames(Object.values(fonts)));
     });
