@@ -52,6 +52,7 @@ export const settings = {
         credits: 'Credits',
         creditsBody:
             'Stoic passages are our own renderings of Marcus Aurelius, Epictetus and Seneca. Illustrations use Fluent Emoji by Microsoft (MIT). Icons are Lucide (ISC). The typefaces are Figtree and Newsreader (SIL Open Font License).',
+        listCredits: 'The built-in list includes these public lists.',
         care: 'Ebbline is a self-help tool for adults. It is not medical care and not a parental control.',
     },
     privacy: {

@@ -10,10 +10,19 @@ interface Zone {
 
 const zones = new Map<string, Zone>();
 
-const zoneNamed = (timeZone: string): Zone => {
-    let zone = zones.get(timeZone);
-    if (!zone) {
-        const format = new Intl.DateTimeFormat('en-US', {
+// Hermes knows only its system's zone names, so one phone may send a name that another still spells the old way.
+const FORMER_NAMES = new Map([
+    ['America/Nuuk', 'America/Godthab'],
+    ['Asia/Ho_Chi_Minh', 'Asia/Saigon'],
+    ['Asia/Kathmandu', 'Asia/Katmandu'],
+    ['Asia/Kolkata', 'Asia/Calcutta'],
+    ['Asia/Yangon', 'Asia/Rangoon'],
+    ['Europe/Kyiv', 'Europe/Kiev'],
+]);
+
+const formatFor = (timeZone: string): Intl.DateTimeFormat => {
+    try {
+        return new Intl.DateTimeFormat('en-US', {
             timeZone,
             hour12: false,
             year: 'numeric',
@@ -23,7 +32,19 @@ const zoneNamed = (timeZone: string): Zone => {
             minute: 'numeric',
             second: 'numeric',
         });
-        zone = { format, offsetByUtcDay: new Map() };
+    } catch (error) {
+        const formerName = FORMER_NAMES.get(timeZone);
+        if (!formerName) {
+            throw error;
+        }
+        return formatFor(formerName);
+    }
+};
+
+const zoneNamed = (timeZone: string): Zone => {
+    let zone = zones.get(timeZone);
+    if (!zone) {
+        zone = { format: formatFor(timeZone), offsetByUtcDay: new Map() };
         zones.set(timeZone, zone);
     }
     return zone;
