@@ -55,8 +55,9 @@ describe('a LeechBlock export', () => {
         expect(added(rewrite(LEECHBLOCK))).toEqual(added(LEECHBLOCK));
     });
 
-    test('that is cut off as JSON is refused', () => {
+    test('as JSON is refused when it is cut off or has text around it', () => {
         expect(readList(asJson(LEECHBLOCK).slice(0, -40))).toEqual({ refusal: 'unknown-json' });
+        expect(readList(`// my sites\n${asJson(LEECHBLOCK)}`)).toEqual({ refusal: 'unknown-json' });
     });
 });
 

@@ -28,9 +28,14 @@ const ProtectionControls: FC = () => {
             )}
             <Action label="Open a paused app" onClick={openPausedApp} />
             <Action label="Revoke the filter’s permission" onClick={() => phone.filterLayer.set('permissionNeeded')} />
-            <Action label="Age the heartbeat" onClick={() => phone.browserLastSeenAt.set(Date.now() - 3.5 * DAY)} />
             {platform === 'ios' ? (
-                <KnobChoice label="Private tabs" options={['covered', 'uncovered']} knob={phone.privateTabs} />
+                <>
+                    <Action
+                        label="Age the heartbeat"
+                        onClick={() => phone.browserLastSeenAt.set(Date.now() - 3.5 * DAY)}
+                    />
+                    <KnobChoice label="Private tabs" options={['covered', 'uncovered']} knob={phone.privateTabs} />
+                </>
             ) : (
                 <>
                     <Action label="Kill the filter" onClick={() => phone.filterLayer.set('stopped')} />

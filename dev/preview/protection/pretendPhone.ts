@@ -67,7 +67,7 @@ export const currentStatus = (): LayerStatus => {
     const filterState = snapshotHasPro() || filterLayer.get() === 'permissionNeeded' ? filterLayer.get() : 'off';
     return {
         browserState: browserLayer.get(),
-        browserLastSeenAt: browserLastSeenAt.get(),
+        browserLastSeenAt: !isIos() && browserLayer.get() === 'on' ? Date.now() : browserLastSeenAt.get(),
         coversPrivateWindows: isIos() ? privateTabs.get() === 'covered' : null,
         unreadableBrowsers: !isIos() && otherBrowser.get() === 'unreadable' ? ['Pocket Browser'] : [],
         filterState,

@@ -5,7 +5,7 @@ export const protection = {
     systemFailed: 'The phone could not do that. Try again.',
     overall: {
         locked: { title: 'Blocking needs Pro', body: 'What you set up here is kept. Panic is always free.' },
-        on: { title: 'This phone is protected', body: 'Sites are matched here, on the phone.' },
+        on: { title: 'This phone is protected', body: 'It works with Ebbline closed, too.' },
         ownRules: { title: 'Only your own sites are blocked', body: 'The built-in list is switched off.' },
         unknown: { title: 'Status not known yet', body: 'It is checked each time you open Ebbline.' },
         almost: { title: 'Almost there', body: 'Open Safari once to finish.' },
@@ -22,7 +22,7 @@ export const protection = {
             browser: 'Browser guard',
             filter: 'Network filter',
             browserJob: 'Plays the interruption when a site opens',
-            filterJob: 'Keeps sites from loading in any browser',
+            filterJob: 'Stops sites in any browser',
         },
     },
     health: {
@@ -106,7 +106,7 @@ export const protection = {
         allow: 'The filter lets through your newest {{capacity}} of {{total, number}} allowed sites, and may stop the rest.',
     },
     tiles: {
-        title: 'What is covered',
+        title: 'Your setup',
         builtIn: 'Adult sites',
         builtInPlus: 'Adult sites + {{count, number}}',
         own_one: '{{count}} site of yours',
@@ -223,7 +223,7 @@ export const protection = {
         paused_one: '{{count}} app is paused',
         paused_other: '{{count}} apps are paused',
         choose: 'Choose apps',
-        private: 'Apple keeps their names from Ebbline. Up to 50 can be paused.',
+        private: 'Pick up to 50. Ebbline never learns their names.',
         refused: 'Pausing apps needs Screen Time access.',
         needsGuard: 'Apps are paused only while the browser guard is on.',
         setUpGuard: 'Set up the guard',

@@ -9,7 +9,8 @@ export const MAX_LIST_BYTES = MAX_LIST_MEGABYTES * 1024 * 1024;
 
 // Room for a hosts file's addresses and comments. Counting stops there, so a huge list is refused without being parsed.
 const MOST_WORDS = 10 * LIMITS.rules;
-const STARTS_AS_JSON = /^(\{|\[\s*["{[\]])/;
+// LeechBlock's JSON counts wherever it starts: read as plain text, its exceptions and disabled sets would be lost.
+const MEANT_AS_JSON = /^\{|^\[\s*["{[\]]|"sites\d+"\s*:/;
 
 export type ListRefusal = 'too-large' | 'too-many' | 'unknown-json' | 'nothing';
 
@@ -46,7 +47,7 @@ const parseJsonList = (text: string) => {
 };
 
 const readAnyFormat = (text: string): ReadList => {
-    const json = STARTS_AS_JSON.test(text) ? parseJsonList(text) : null;
+    const json = MEANT_AS_JSON.test(text) ? parseJsonList(text) : null;
     if (Array.isArray(json)) {
         return readPlain(json.join('\n'));
     }

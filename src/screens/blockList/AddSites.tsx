@@ -1,9 +1,9 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
+import Problem from '../../components/Problem';
 import Text from '../../components/Text';
 import { domainSet } from '../../core/matching/domainSet';
 import type { SiteItem, SkipCause } from '../../core/protection/listItems';
@@ -84,31 +84,32 @@ const AddSites: FC<AddSitesProps> = ({ kind, text, onChangeText }) => {
         job().then(setAnswer, () => setAnswer({ error: t('common:saveFailed') }));
 
     return (
-        <Box gap="s">
-            <Field
-                {...SITE_INPUT}
-                inputMode="url"
-                enterKeyHint="done"
-                label={t(`add.label.${kind}`)}
-                placeholder={t('add.placeholder')}
-                value={text}
-                error={error}
-                onChangeText={next => {
-                    setAnswer({});
-                    onChangeText(next);
-                }}
-                onSubmitEditing={() => run(add)}
-            />
+        <Box gap="s" marginBottom="s">
+            <Box flexDirection="row" alignItems="flex-end" gap="s">
+                <Box flex={1}>
+                    <Field
+                        {...SITE_INPUT}
+                        inputMode="url"
+                        enterKeyHint="done"
+                        label={t(`add.label.${kind}`)}
+                        placeholder={t('add.placeholder')}
+                        value={text}
+                        onChangeText={next => {
+                            setAnswer({});
+                            onChangeText(next);
+                        }}
+                        onSubmitEditing={() => run(add)}
+                    />
+                </Box>
+                <Button label={t('add.submit')} spokenLabel={t(`add.submitTo.${kind}`)} onPress={() => run(add)} />
+            </Box>
             {Boolean(note) && (
                 <Text variant="label" color="blue" role="status">
                     {note}
                 </Text>
             )}
-            {movable.length > 0 ? (
-                <Button label={t(`add.move.${kind}`)} onPress={() => run(move)} />
-            ) : (
-                <Button glyph={Plus} label={t('add.submit')} onPress={() => run(add)} />
-            )}
+            <Problem text={error} />
+            {movable.length > 0 && <Button variant="outline" label={t(`add.move.${kind}`)} onPress={() => run(move)} />}
         </Box>
     );
 };

@@ -1,5 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useState, type FC } from 'react';
+import { useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
@@ -27,9 +27,11 @@ const ImportListScreen: FC<ScreenProps<'ImportList'>> = ({ navigation }) => {
     const [discarding, setDiscarding] = useState(false);
     const previewing = reading !== null && 'items' in reading;
 
-    const leave = text.trim() ? () => setDiscarding(true) : navigation.goBack;
+    const hasDraft = text.trim() !== '';
+    const leave = hasDraft ? () => setDiscarding(true) : navigation.goBack;
     const stepBack = previewing ? () => setReading(null) : leave;
     useAndroidBack(stepBack);
+    useEffect(() => navigation.setOptions({ gestureEnabled: !hasDraft }), [navigation, hasDraft]);
 
     const readFile = async (): Promise<Reading> => {
         const file = await files.pickText(MAX_LIST_BYTES);
@@ -48,15 +50,12 @@ const ImportListScreen: FC<ScreenProps<'ImportList'>> = ({ navigation }) => {
             title={t('import.title')}
             onBack={stepBack}
             footer={
-                <Button
-                    label={t('import.preview')}
-                    disabled={!text.trim()}
-                    onPress={() => setReading(readList(text))}
-                />
+                <Button label={t('import.preview')} disabled={!hasDraft} onPress={() => setReading(readList(text))} />
             }>
             <Text variant="lead">{t('import.lead')}</Text>
             <Box gap="s">
                 <Button variant="outline" glyph={FileUp} label={t('import.pick')} onPress={pick} />
+                <Text variant="caption">{t('import.formats')}</Text>
                 <Problem text={reading && wording.refused(reading.refusal)} />
             </Box>
             <Field

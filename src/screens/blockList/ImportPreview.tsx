@@ -85,6 +85,7 @@ const ImportPreview: FC<ImportPreviewProps> = ({ list: { items, hadSchedules }, 
         <Page title={t('import.title')} onBack={onBack} switcher={switcher} footer={footer} scrolls={false}>
             <CardList<ListItem>
                 key={part}
+                underSwitcher
                 items={plan[part]}
                 keyOf={(_item, index) => String(index)}
                 renderCard={item => <ItemRow item={item} />}>
@@ -97,7 +98,9 @@ const ImportPreview: FC<ImportPreviewProps> = ({ list: { items, hadSchedules }, 
                         onChange={setWiden}
                     />
                 )}
-                <Text variant="label">{t(plan[part].length > 0 ? `import.some.${part}` : `import.none.${part}`)}</Text>
+                <Text variant="label" marginTop="xs">
+                    {t(plan[part].length > 0 ? `import.some.${part}` : `import.none.${part}`)}
+                </Text>
             </CardList>
         </Page>
     );

@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import Notice from '../../components/Notice';
+import RowCard from '../../components/RowCard';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectPending, selectSuggestions } from '../../store/protection/selectors';
 import LockedNotice from '../protection/LockedNotice';
@@ -22,17 +22,19 @@ const ListNotices: FC<ListNoticesProps> = ({ onReviewSuggestions }) => {
         <>
             <LockedNotice text={t('rules.locked')} />
             {waiting > 0 && (
-                <Notice
+                <RowCard
                     glyph={Hourglass}
-                    text={t('coolingOff:count', { count: waiting })}
-                    actions={[{ label: t('coolingOff:review'), onPress: () => navigation.navigate('CoolingOff') }]}
+                    glyphColor="blue"
+                    title={t('coolingOff:count', { count: waiting })}
+                    onPress={() => navigation.navigate('CoolingOff')}
                 />
             )}
             {suggested > 0 && onReviewSuggestions && (
-                <Notice
+                <RowCard
                     glyph={Flag}
-                    text={t('suggestions.notice', { count: suggested })}
-                    actions={[{ label: t('suggestions.review'), onPress: onReviewSuggestions }]}
+                    glyphColor="blue"
+                    title={t('suggestions.notice', { count: suggested })}
+                    onPress={onReviewSuggestions}
                 />
             )}
         </>

@@ -63,6 +63,7 @@ const RulesView: FC<RulesViewProps> = ({ kind, revealed, onReveal, children }) =
     return (
         <>
             <CardList
+                underSwitcher
                 items={revealed ? found : []}
                 keyOf={row => `${row.suggested}:${row.domain}`}
                 renderCard={({ suggested, ...row }) =>

@@ -12,6 +12,7 @@ import Text from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { safeSearchUrl } from '../../core/matching/safeSearch';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useOnBackground } from '../../hooks/useOnForeground';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectMatcher } from '../../store/protection/matcher';
 import { selectPreferences } from '../../store/selectors';
@@ -44,6 +45,9 @@ const BrowserScreen: FC<ScreenProps<'Browser'>> = ({ navigation, route: { params
             void protection.endPass();
         };
     }, [protection, interruptionId, host, domain]);
+
+    // Otherwise the site would be the first thing on screen when Ebbline is next opened.
+    useOnBackground(() => navigation.isFocused() && navigation.goBack());
 
     const mayLoad = (next: string, isPage: boolean): boolean => {
         const verdict = matcher.matchUrl(next);

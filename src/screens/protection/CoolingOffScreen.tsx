@@ -53,7 +53,9 @@ const CoolingOffScreen: FC<ScreenProps<'CoolingOff'>> = ({ navigation }) => {
                 items={pending}
                 keyOf={entry => changeKey(entry.change)}
                 renderCard={entry => <PendingRow pending={entry} revealed={revealed} />}>
-                <Text variant="lead">{t('lead')}</Text>
+                <Text variant="lead" marginBottom="s">
+                    {t('lead')}
+                </Text>
                 <Stepper
                     title={t('wait')}
                     detail={hours > 0 ? t('on', { count: hours }) : t('common:off')}
@@ -67,7 +69,7 @@ const CoolingOffScreen: FC<ScreenProps<'CoolingOff'>> = ({ navigation }) => {
                     <Text variant="caption">{t('honest')}</Text>
                 </Box>
                 {pending.length > 0 && (
-                    <Box flexDirection="row" flexWrap="wrap" alignItems="center">
+                    <Box flexDirection="row" flexWrap="wrap" alignItems="center" marginTop="s">
                         <Box flexGrow={1}>
                             <Text variant="heading" role="heading" aria-level={2}>
                                 {t('waiting')}

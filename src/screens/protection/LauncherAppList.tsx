@@ -59,7 +59,9 @@ const LauncherAppList: FC = () => {
             items={shown}
             keyOf={app => app.id}
             renderCard={app => <AppRow app={app} onPress={() => toggle(app.id)} />}>
-            <Text variant="lead">{t('apps.lead')}</Text>
+            <Text variant="lead" marginBottom="s">
+                {t('apps.lead')}
+            </Text>
             <LockedNotice text={t('apps.locked')} />
             {pro && !isRunning(browser) && <Notice text={t('apps.needsGuard')} actions={[setUpGuard]} />}
             {apps.length > 0 && (

@@ -41,10 +41,12 @@ const noteOwnDevices =
         );
     };
 
+export const readStatus: AppThunk<Promise<LayerStatus | null>> = async (dispatch, _getState, { services }) =>
+    dispatch(statusRead(await services.protection.getStatus().catch(() => null))).payload;
+
 /** Takes in all that the native side has to tell. Whatever cannot be stored now is taken in the next time. */
-export const checkLayers: AppThunk = async (dispatch, _getState, { services }) => {
-    const status = await services.protection.getStatus().catch(() => null);
-    dispatch(statusRead(status));
+export const checkLayers: AppThunk = async dispatch => {
+    const status = await dispatch(readStatus);
     await Promise.allSettled([dispatch(drainQueue), status && dispatch(noteOwnDevices(status))]);
 };
 
@@ -63,5 +65,5 @@ export const pauseApps =
     (ids: string[]): AppThunk =>
     async (dispatch, _getState, { services }) => {
         await services.protection.setPausedApps(ids);
-        await dispatch(checkLayers);
+        await dispatch(readStatus);
     };

@@ -2,10 +2,11 @@ import { SECOND } from '../../core/days/units';
 import { createInTurn } from '../../core/storage/inTurn';
 import { deviceCleared } from '../clearDevice';
 import { whenChanged, whenDispatched } from '../listen';
+import { selectEntitlement } from '../selectors';
 import { cameToForeground } from '../sessionSlice';
 import type { AppThunk, RootState } from '../types';
 import { settlePending } from './coolingOff';
-import { checkLayers } from './layers';
+import { checkLayers, readStatus } from './layers';
 import { selectPending } from './selectors';
 import { handDownSnapshot, SNAPSHOT_SOURCES } from './snapshot';
 
@@ -23,7 +24,7 @@ const startLayers: AppThunk<void> = (dispatch, _getState, { services: { protecti
             await inTurn(async () => {
                 queued = false;
                 await dispatch(handDownSnapshot);
-                await dispatch(checkLayers);
+                await dispatch(readStatus);
             });
         }
     };
@@ -33,6 +34,8 @@ const startLayers: AppThunk<void> = (dispatch, _getState, { services: { protecti
 
     dispatch(whenChanged(SNAPSHOT_SOURCES, handDown));
     dispatch(whenDispatched(cameToForeground, handDown));
+    dispatch(whenChanged([selectEntitlement], check));
+    dispatch(whenDispatched(cameToForeground, check));
     dispatch(whenDispatched(deviceCleared, clear));
     protection.subscribe(check);
     void check();
