@@ -1,6 +1,6 @@
 import type { QueueEntry } from '../../src/core/native/queue';
 
-// What Safari on iOS and the app's Swift handler say to each other. docs/ios.md describes the other side.
+// What Safari on iOS and the app's Swift handler say to each other. docs/linked-browsers.md says when.
 
 interface AppMessages {
     snapshot(heartbeat: { siteAccess: boolean; privateWindows: boolean }): { snapshot?: string };

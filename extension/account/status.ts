@@ -51,15 +51,16 @@ export const statusOf = (
     now: number,
 ): Omit<Status, 'product'> => {
     const snapshot = state.appSnapshot.get();
+    const hasSynced = standing.kind === 'linked' && standing.lastSyncedAt !== null;
     return {
         standing,
         pro: policy.pro,
-        lapsed: !policy.pro && (snapshot !== null || (standing.kind === 'linked' && standing.lastSyncedAt !== null)),
+        lapsed: !policy.pro && (snapshot !== null || hasSynced),
         graceEndsAt: policy.pro && state.entitlement.get().proStatus === 'grace' ? policy.proEndsAt : null,
         categoryOn: policy.categoryOn,
         checkSeenAt: state.installation.get().checkSeenAt,
         // Without Pro a linked browser hears of no new slip, so its streak could be wrong.
-        streak: policy.pro || snapshot ? streakOf(state, now) : null,
+        streak: snapshot || (policy.pro && hasSynced) ? streakOf(state, now) : null,
         urgesResisted: (snapshot?.urgesResisted ?? 0) + countOutcome(state.records.all('event'), 'resisted'),
     };
 };

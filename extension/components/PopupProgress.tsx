@@ -27,7 +27,7 @@ const Counts: FC<Status> = ({ streak, urgesResisted }) => {
             {streak ? (
                 <>
                     <Text variant="display" style={styles.days}>
-                        {streak.days.toLocaleString()}
+                        {streak.days}
                     </Text>
                     <Text variant="strong">
                         {streak.days === 0 ? t('popup.firstDay', { count: streak.hours }) : t('popup.streak')}
