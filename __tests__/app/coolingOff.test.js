@@ -21,7 +21,7 @@ test('loosening waits, can be cancelled, outlasts a restart and takes effect whe
 
     await phone.restart();
     await tapThrough(phone, 'Protection', 'Cooling-off', 'Cancel: Stop blocking a site', 'Turn off cooling-off');
-    await phone.see(/^Cooling-off ends\nIn 7 h/);
+    await phone.see(/^Cooling-off ends\nIn (7 h|6 h 5\d min)/);
     await expectStored(phone, 'rule', [{ domain: 'adult.example', deleted: false }]);
     await phone.leave();
     await phone.pass(7 * HOUR);

@@ -34,7 +34,7 @@ export type Warning =
     | 'linkedOff'
     | 'privateWindows';
 
-export interface ProtectionFacts {
+interface ProtectionFacts {
     /** Null until the native side has answered. */
     status: LayerStatus | null;
     /** The native side reports the filter as off without Pro, whatever was chosen. */

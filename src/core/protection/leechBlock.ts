@@ -7,7 +7,7 @@ const OPTION_LINE = /^[^\S\r\n]*(\w+)=(.*)$/gm;
 const SITES_LINE = /^[^\S\r\n]*sites\d+=/im;
 const NOT_A_SITE = /^[~>]|^\+?file$/i;
 
-export type LeechBlockOptions = [name: string, value: unknown][];
+type LeechBlockOptions = [name: string, value: unknown][];
 
 export const optionsInLines = (text: string): LeechBlockOptions =>
     SITES_LINE.test(text) ? Array.from(text.matchAll(OPTION_LINE), ([, name = '', value]) => [name, value]) : [];

@@ -25,9 +25,9 @@ type ReadList = SiteList | { refusal: ListRefusal };
 const jsonListSchema = z.union([z.array(z.string()), z.record(z.string(), z.unknown())]);
 
 const hasTooManyWords = (text: string): boolean => {
-    const word = /[^\s,;]+/g;
+    const wordOrLineEnd = /[^\s,;"']+|\r\n?|\n/g;
     let count = 0;
-    while (count <= MOST_WORDS && word.test(text)) {
+    while (count <= MOST_WORDS && wordOrLineEnd.test(text)) {
         count++;
     }
     return count > MOST_WORDS;

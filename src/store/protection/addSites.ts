@@ -7,7 +7,7 @@ import type { AppThunk } from '../types';
 import { requestChanges } from './coolingOff';
 import { selectLiveRules } from './selectors';
 
-export interface Addition extends AdditionPlan {
+interface Addition extends AdditionPlan {
     /** The typed sites that are on the other list. */
     movable: SiteItem[];
 }
