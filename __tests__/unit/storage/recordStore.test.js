@@ -20,8 +20,8 @@ test('saving one event rewrites one chunk, not the history', async () => {
     const writes = jest.spyOn(storage, 'setMany');
     await store.save(events(1, 2001));
     expect(writes.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
-        'records/event/00010',
         'spare/records/event/00010',
+        'records/event/00010',
     ]);
     expect((await openRecordStore(storage)).pendingCount()).toBe(2002);
 });

@@ -204,6 +204,22 @@ describe('faults', () => {
         expect(pushedBy(restarted)).toEqual([]);
     });
 
+    test('a kill halfway through saving a deletion leaves no copy of the note', async () => {
+        const slip = aSlip();
+        const phone = await synced(slip);
+        const tablet = await synced();
+        await change(phone, slip, { deleted: true });
+        await phone.sync();
+        jest.spyOn(tablet.storage, 'setMany').mockImplementationOnce(async entries => {
+            tablet.storage.values.set(...Object.entries(entries)[0]);
+            throw new Error('Killed');
+        });
+        await tablet.sync();
+
+        await (await open({ storage: tablet.storage })).sync();
+        expect([...tablet.storage.values.values()].join()).not.toContain(slip.note);
+    });
+
     test('a full disk is reported, and the page comes again', async () => {
         const slip = aSlip();
         await synced(slip);

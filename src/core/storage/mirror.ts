@@ -23,8 +23,9 @@ export const writeMirrored = (
     const entries: Record<string, string> = {};
     for (const [name, items] of values) {
         const text = seal(items);
-        entries[name] = text;
+        // The spare goes first, or a kill between the two would leave a deleted note in it for good.
         entries[SPARE + name] = text;
+        entries[name] = text;
     }
     return storage.setMany(entries);
 };
