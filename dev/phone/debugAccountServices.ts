@@ -1,12 +1,15 @@
 import { DevSettings, NativeModules } from 'react-native';
 import AppleButton from '../../src/services/account/AppleButton';
+import { createAuthService } from '../../src/services/account/authService';
 import { keychain } from '../../src/services/account/keychain';
+import { keychainPersistence } from '../../src/services/account/keychainPersistence';
 import { network } from '../../src/services/account/network';
 import { phoneTokenProviders } from '../../src/services/account/tokenProviders';
 import { storage } from '../../src/services/device/storage';
 import type { AccountServices } from '../../src/types/account';
-import { emulatorAuthService, unsignedToken } from '../account/emulatorAuthService';
+import { emulatorsOn, unsignedToken } from '../account/emulatorOptions';
 import { createLocalBilling } from '../account/localBilling';
+import { openEmulatedAuth } from '../account/openEmulatedAuth';
 import { emulatorSettings } from '../emulators';
 import { TEST_LOGIN } from '../testLogin';
 
@@ -21,16 +24,12 @@ export const debugAccountServices = (): AccountServices => {
             billing.setState(state).then(() => DevSettings.reload()),
         );
     }
-    const auth = emulatorAuthService(
-        {
-            secrets: keychain,
-            tokenProviders: {
-                ...phoneTokenProviders(emulatorSettings),
-                google: async () => unsignedToken(TEST_LOGIN.email),
-            },
-            loadSetup: () => import('../../src/services/account/keychainPersistence'),
-        },
-        metroHost(),
+    const tokenProviders = {
+        ...phoneTokenProviders(emulatorSettings),
+        google: async () => unsignedToken(TEST_LOGIN.email),
+    };
+    const auth = createAuthService({ ...emulatorsOn(metroHost()), secrets: keychain, tokenProviders }, async options =>
+        openEmulatedAuth(options, keychainPersistence),
     );
     return { auth, billing, network, AppleButton };
 };

@@ -1,7 +1,8 @@
 import type { TokenProvider } from '../../../src/services/account/authOptions';
+import { createAuthService } from '../../../src/services/account/authService';
 import { storage } from '../../../src/services/device/storage';
 import type { AccountServices } from '../../../src/types/account';
-import { emulatorAuthService, unsignedToken } from '../../account/emulatorAuthService';
+import { emulatorsOn, unsignedToken } from '../../account/emulatorOptions';
 import { createLocalBilling } from '../../account/localBilling';
 import AppleButton from './AppleButton';
 import { providerAnswer, providerEmail, setup, storeAnswer, whileSlow } from './conditions';
@@ -23,11 +24,14 @@ const provider =
         return providerAnswer.get() === 'cancels' ? null : { ...unsignedToken(providerEmail.get()), authorizationCode };
     };
 
-const auth = emulatorAuthService({
-    secrets: previewKeychain,
-    tokenProviders: { apple: provider('preview-code'), google: provider() },
-    loadSetup: async () => ({ persistence: (await import('firebase/auth')).browserLocalPersistence }),
-});
+const auth = createAuthService(
+    {
+        ...emulatorsOn(),
+        secrets: previewKeychain,
+        tokenProviders: { apple: provider('preview-code'), google: provider() },
+    },
+    async options => (await import('./previewFirebase')).openPreviewFirebase(options),
+);
 
 export const previewAccountServices = (): AccountServices => ({
     ...(setup.get() === 'none' ? { auth: null, billing: null } : { auth, billing: previewBilling }),

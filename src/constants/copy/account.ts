@@ -7,7 +7,7 @@ export const account = {
     },
     signIn: {
         title: 'Sign in',
-        lead: 'One account carries your subscription, block list and streak to every device. New here? This makes one.',
+        lead: 'One account carries your subscription, block list and streak to every device. If you’re new, signing in makes one.',
         again: 'Confirm that it’s you. Nothing on this phone changes.',
         apple: 'Continue with Apple',
         google: 'Continue with Google',
@@ -122,6 +122,7 @@ export const account = {
         action: 'Sign out',
         title: 'Sign out?',
         body: 'This clears your records, widget and notifications from this phone, and blocking stops here. What has synced stays in your account.',
+        withoutPro: 'Synced records return to a phone only with Pro. You can always sign in and export them.',
     },
     deletion: {
         action: 'Delete account',

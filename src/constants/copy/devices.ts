@@ -1,9 +1,11 @@
 export const devices = {
     title: 'Devices',
-    signedOut: { title: 'Link your computer', body: 'Sign in to share your block list and streak with a browser.' },
-    needsPro: 'Linking a browser, and blocking in it, come with Pro.',
-    empty: { title: 'No devices yet', body: 'Each phone and browser that you link shows here.' },
-    hint: 'Ebbline also blocks in Chrome, Edge, Firefox and Safari on your computer.',
+    invitation: 'Link your computer',
+    hints: {
+        signedOut: 'Sign in to share your block list and streak with the browser on your computer.',
+        needsPro: 'With Pro, your block list and streak follow you to the browser on your computer.',
+        ready: 'Ebbline also blocks in Chrome, Edge, Firefox and Safari on your computer.',
+    },
     thisPhone: 'This phone',
     lastSeen: 'Last seen {{ago}}',
     health: {

@@ -20,13 +20,13 @@ export const transfer = {
         skipped: 'Skipped',
         reasons: {
             alreadyHere: 'Already here',
-            deleted: 'Deleted, and staying so',
+            deleted: 'You had deleted these',
             future: 'Dated in the future',
             listFull: 'No room on your block list',
-            deviceBound: 'Devices and their suggestions',
+            deviceBound: 'Devices and site suggestions',
         },
         unreadable: 'Not readable, from record {{first, number}}',
-        settings: 'Use its settings',
+        settings: 'Use the file’s settings',
         settingNames: {
             profile: 'Quit date {{date}}',
             preferences: 'Protection choices',

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { cleanDomain } from '../domains/clean';
 import { syncedRecordSchema } from '../records/schemas';
 import type { SyncedRecord } from '../records/types';
@@ -15,9 +16,9 @@ export interface ExportedRecords {
 }
 
 // Without its offset, a time would mean something else on every phone.
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const isoTime = z.iso.datetime({ offset: true }).transform(text => Date.parse(text));
 
-const fromIso = (time: unknown) => (typeof time === 'string' && ISO_TIME.test(time) ? Date.parse(time) : null);
+const fromIso = (time: unknown) => isoTime.safeParse(time).data;
 
 const readRecord = (value: unknown): SyncedRecord | undefined => {
     const fields = mapTimes(Object(value), fromIso);

@@ -84,6 +84,7 @@ const SignOutPopup: FC<{ onClose: () => void }> = ({ onClose }) => {
     const { t } = useTranslation('account');
     const dispatch = useAppDispatch();
     const exporting = useExport();
+    const { status } = useSubscription();
     return (
         <ConfirmPopup
             title={t('signOut.title')}
@@ -93,6 +94,7 @@ const SignOutPopup: FC<{ onClose: () => void }> = ({ onClose }) => {
             disabled={exporting.busy}
             onConfirm={() => dispatch(signOut)}
             onClose={onClose}>
+            {status === 'expired' && <Text color="muted">{t('signOut.withoutPro')}</Text>}
             <UnsyncedWarning exporting={exporting} />
         </ConfirmPopup>
     );

@@ -1,12 +1,13 @@
 import { useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
+import Ebb from '../../components/Ebb';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectAccount } from '../../store/account/selectors';
+import { selectAccount, selectLinkSentTo, selectSignInStep } from '../../store/account/selectors';
 import { cancelSignIn, sendLink } from '../../store/account/signIn';
 import EmailForm from './EmailForm';
 import ProviderButtons from './ProviderButtons';
@@ -17,6 +18,9 @@ const SignInScreen: FC<ScreenProps<'SignIn'>> = ({ navigation, route }) => {
     const dispatch = useAppDispatch();
     const { auth } = useServices();
     const account = useAppSelector(selectAccount);
+    const underWay = useAppSelector(
+        state => selectSignInStep(state).name !== 'idle' || selectLinkSentTo(state) !== null,
+    );
     const [email, setEmail] = useState(account?.email ?? '');
     const emailOnly = route.params?.by === 'email' || !auth?.providers.length;
 
@@ -24,6 +28,7 @@ const SignInScreen: FC<ScreenProps<'SignIn'>> = ({ navigation, route }) => {
 
     return (
         <Page title={t('signIn.title')} onBack={navigation.goBack}>
+            {underWay && <Ebb minHeight={48} maxHeight={180} />}
             <SignInSteps>
                 <Text variant="lead">{t(account ? 'signIn.again' : 'signIn.lead')}</Text>
                 <Box gap="s">

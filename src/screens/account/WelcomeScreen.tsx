@@ -32,9 +32,7 @@ const WelcomeScreen: FC = () => {
     return (
         <Page>
             <Wordmark />
-            <Box style={styles.picture}>
-                <Ebb />
-            </Box>
+            <Ebb minHeight={80} />
             <Box gap="s">
                 <Text variant="display" role="heading" aria-level={1} maxFontSizeMultiplier={1.4} style={styles.line}>
                     {t('common:tagline')}
@@ -59,7 +57,6 @@ const WelcomeScreen: FC = () => {
 };
 
 const styles = StyleSheet.create({
-    picture: { flexGrow: 1, minHeight: 80, marginHorizontal: -16 },
     line: { fontSize: 48, lineHeight: 54, letterSpacing: -1.4 },
 });
 

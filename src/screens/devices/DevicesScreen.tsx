@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -24,36 +23,28 @@ const DevicesScreen: FC<ScreenProps<'Devices'>> = ({ navigation }) => {
     const devices = useAppSelector(selectLinkedDevices);
     const [linking, setLinking] = useState(false);
 
-    if (!account) {
-        const signIn = <Button label={t('account:signIn.title')} onPress={() => navigation.navigate('SignIn')} />;
-        return (
-            <Page title={t('title')} onBack={navigation.goBack} footer={signIn}>
-                <EmptyState glyph={MonitorSmartphone} title={t('signedOut.title')} body={t('signedOut.body')} />
-            </Page>
-        );
-    }
+    const plan = pro ? 'ready' : 'needsPro';
+    const standing = account ? plan : 'signedOut';
+    const nextSteps = {
+        signedOut: { label: t('account:signIn.title'), onPress: () => navigation.navigate('SignIn') },
+        needsPro: { label: t('common:seePlans'), onPress: () => navigation.navigate('Paywall') },
+        ready: { glyph: Link, label: t('link.action'), onPress: () => setLinking(true) },
+    };
 
-    const link = pro && <Button glyph={Link} label={t('link.action')} onPress={() => setLinking(true)} />;
     return (
-        <Page title={t('title')} onBack={navigation.goBack} footer={link}>
-            <Box flexGrow={1} gap="s">
-                <LostLoginNotice />
-                {!pro && (
-                    <Notice
-                        text={t('needsPro')}
-                        actions={[{ label: t('common:seePlans'), onPress: () => navigation.navigate('Paywall') }]}
-                    />
-                )}
-                {devices.map(device => (
-                    <DeviceCard key={device.id} device={device} />
-                ))}
-                {devices.length === 0 ? (
-                    <EmptyState glyph={MonitorSmartphone} title={t('empty.title')} body={t('empty.body')} />
-                ) : (
-                    <Text variant="caption">{t('hint')}</Text>
-                )}
-            </Box>
-            {linking && <LinkCodePopup onClose={() => setLinking(false)} />}
+        <Page title={t('title')} onBack={navigation.goBack} footer={<Button {...nextSteps[standing]} />}>
+            <LostLoginNotice />
+            {account && devices.length > 0 ? (
+                <Box gap="s">
+                    {devices.map(device => (
+                        <DeviceCard key={device.id} device={device} />
+                    ))}
+                    <Text variant="caption">{t(`hints.${standing}`)}</Text>
+                </Box>
+            ) : (
+                <EmptyState glyph={MonitorSmartphone} title={t('invitation')} body={t(`hints.${standing}`)} />
+            )}
+            {account && linking && <LinkCodePopup onClose={() => setLinking(false)} />}
         </Page>
     );
 };

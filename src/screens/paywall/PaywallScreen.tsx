@@ -5,7 +5,6 @@ import Shield from 'lucide-react-native/icons/shield';
 import X from 'lucide-react-native/icons/x';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Ebb from '../../components/Ebb';
@@ -30,9 +29,7 @@ const PaywallScreen: FC<ScreenProps<'Paywall'>> = ({ navigation }) => {
     const close = <GlyphButton glyph={X} label={t('common:close')} onPress={navigation.goBack} />;
     return (
         <Page title={t('title')} headerAction={close}>
-            <Box style={styles.picture}>
-                <Ebb />
-            </Box>
+            <Ebb minHeight={48} />
             <Box gap="m">
                 <Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
                     {t('headline')}
@@ -73,9 +70,5 @@ const Offer: FC<{ onDone: () => void }> = ({ onDone }) => {
         </Box>
     );
 };
-
-const styles = StyleSheet.create({
-    picture: { flexGrow: 1, minHeight: 48, marginHorizontal: -16 },
-});
 
 export default PaywallScreen;

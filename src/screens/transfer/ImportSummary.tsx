@@ -39,14 +39,10 @@ const Tally: FC<{ title: string; color: Hue; rows: { label: string; count: numbe
                     {title}
                 </Text>
                 {shown.map(({ label, count }) => (
-                    <Box
-                        key={label}
-                        accessible
-                        flexDirection="row"
-                        flexWrap="wrap"
-                        justifyContent="space-between"
-                        columnGap="s">
-                        <Text>{label}</Text>
+                    <Box key={label} accessible flexDirection="row" columnGap="s">
+                        <Box flex={1}>
+                            <Text>{label}</Text>
+                        </Box>
                         <Text variant="strong">{count.toLocaleString()}</Text>
                     </Box>
                 ))}

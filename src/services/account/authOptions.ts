@@ -1,4 +1,3 @@
-import type { Auth, Persistence } from 'firebase/auth';
 import type { Provider } from '../../core/account/account';
 import type { FirebaseSettings } from '../firebaseSettings';
 
@@ -19,18 +18,10 @@ export interface ProviderToken {
 /** Shows the provider's own sheet. Resolves null if the person backs out. */
 export type TokenProvider = () => Promise<ProviderToken | null>;
 
-export interface SdkSetup {
-    /** It must keep the login in `secrets`. */
-    persistence: Persistence;
-    prepare?(auth: Auth): void;
-}
-
 export interface AuthOptions {
     settings: FirebaseSettings;
     /** Goes before the host of Firebase Auth's REST API. */
     apiPrefix: string;
     secrets: SecretStore;
     tokenProviders: Partial<Record<Provider, TokenProvider>>;
-    /** A loader, because whatever it gives brings Firebase's SDK along. */
-    loadSetup(): Promise<SdkSetup>;
 }

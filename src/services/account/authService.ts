@@ -6,16 +6,15 @@ import type { AuthOptions } from './authOptions';
 import type { FirebaseAuth } from './firebaseAuth';
 
 /** Loads Firebase's SDK at the first call that needs it, so a launch never pays for it. */
-export const createAuthService = (options: AuthOptions): AuthService => {
+export const createAuthService = (
+    options: AuthOptions,
+    load: (options: AuthOptions) => Promise<FirebaseAuth>,
+): AuthService => {
     const { settings, secrets, tokenProviders } = options;
     const inTurn = createInTurn();
     let loaded: FirebaseAuth | undefined;
 
-    const load = async () => {
-        const [{ openFirebaseAuth }, setup] = await Promise.all([import('./firebaseAuth'), options.loadSetup()]);
-        return openFirebaseAuth(options, setup);
-    };
-    const firebase = () => inTurn(async () => (loaded ??= await load()));
+    const firebase = () => inTurn(async () => (loaded ??= await load(options)));
 
     return {
         providers: PROVIDERS.filter(provider => tokenProviders[provider]),

@@ -9,6 +9,7 @@ import {
     signInWithEmailLink,
     signOut,
     updateCurrentUser,
+    type Auth,
     type Persistence,
     type UserCredential,
 } from 'firebase/auth';
@@ -17,7 +18,7 @@ import { SignInError, type SignInProblem } from '../../core/account/signIn';
 import type { Login } from '../../types/account';
 import { createFunctionsClient } from '../functionsClient';
 import { APP_ID, createAuthApi } from './authApi';
-import type { AuthOptions, ProviderToken, SdkSetup } from './authOptions';
+import type { AuthOptions, ProviderToken } from './authOptions';
 import { createSpareTokens } from './spareTokens';
 
 const OFFLINE = 'auth/network-request-failed';
@@ -36,22 +37,29 @@ const explain = (cause: { code?: string }): never => {
     throw new SignInError(PROBLEMS[cause.code ?? ''] ?? 'refused', { cause });
 };
 
-export const openFirebaseAuth = (options: AuthOptions, setup: SdkSetup) => {
+/** `lasting` must keep the login in `options.secrets`. */
+export const openFirebaseAuth = (options: AuthOptions, lasting: Persistence, prepare?: (auth: Auth) => void) => {
     const { app, functionsUrl, emailLinkUrl } = options.settings;
     const api = createAuthApi(options);
     const spare = createSpareTokens(options.secrets, api);
 
     const open = (name: string, persistence: Persistence) => {
         const auth = initializeAuth(initializeApp(app, name), { persistence });
-        setup.prepare?.(auth);
+        prepare?.(auth);
         return auth;
     };
     // The SDK cannot cancel a sign-in, so each one lands in memory and is copied over only if it is still wanted.
     const trial = open('trial', inMemoryPersistence);
-    const kept = open('kept', setup.persistence);
+    const kept = open('kept', lasting);
+
+    // A sign-in that was cancelled may still have made the account.
+    const neverKept = new Set<string>();
 
     const loginOf = (result: UserCredential): Login => {
         const { user } = result;
+        if (getAdditionalUserInfo(result)?.isNewUser) {
+            neverKept.add(user.uid);
+        }
         return {
             account: {
                 id: user.uid,
@@ -59,12 +67,13 @@ export const openFirebaseAuth = (options: AuthOptions, setup: SdkSetup) => {
                 createdAt: Date.parse(user.metadata.creationTime ?? '') || null,
                 usesApple: user.providerData.some(({ providerId }) => providerId === 'apple.com'),
             },
-            isFirst: getAdditionalUserInfo(result)?.isNewUser ?? false,
+            isFirst: neverKept.has(user.uid),
             server: createFunctionsClient({ functionsUrl, getToken: forceRefresh => user.getIdToken(forceRefresh) }),
             keep: async () => {
                 const idToken = await user.getIdToken();
                 await updateCurrentUser(kept, user);
                 await spare.keep({ accountId: user.uid, idToken, refreshToken: user.refreshToken });
+                neverKept.delete(user.uid);
             },
         };
     };

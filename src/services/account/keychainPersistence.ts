@@ -6,4 +6,4 @@ declare module 'firebase/auth' {
     export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
-export const persistence = getReactNativePersistence(keychain);
+export const keychainPersistence = getReactNativePersistence(keychain);

@@ -1,5 +1,6 @@
 import { appleAuth } from '@invertase/react-native-apple-authentication';
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
+import { Platform } from 'react-native';
 import type { FirebaseSettings } from '../firebaseSettings';
 import type { AuthOptions, TokenProvider } from './authOptions';
 
@@ -35,5 +36,5 @@ const askGoogle =
 
 export const phoneTokenProviders = ({ google }: FirebaseSettings): AuthOptions['tokenProviders'] => ({
     ...(appleAuth.isSupported && { apple: askApple }),
-    ...(google && { google: askGoogle(google) }),
+    ...(google && (Platform.OS !== 'ios' || google.iosClientId !== '') && { google: askGoogle(google) }),
 });

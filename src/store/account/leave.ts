@@ -26,11 +26,14 @@ export const signOut: AppThunk = async dispatch => {
     await dispatch(forgetLogin);
 };
 
+/** Sync may have heard of the deletion first, and whatever the phone holds by now is not that account's. */
 export const leaveDeletedAccount =
-    (message: 'done' | 'doneButApple' = 'done'): AppThunk =>
-    async (dispatch, _getState, { i18n }) => {
+    (accountId: string | undefined, message: 'done' | 'doneButApple' = 'done'): AppThunk =>
+    async (dispatch, getState, { i18n }) => {
         try {
-            await dispatch(signOut);
+            if (selectAccount(getState())?.id === accountId) {
+                await dispatch(signOut);
+            }
             dispatch(flashed({ text: i18n.t(`account:deletion.${message}`), tone: 'neutral' }));
         } catch {
             dispatch(flashed({ text: i18n.t('account:deletion.notCleared'), tone: 'problem' }));
@@ -54,17 +57,18 @@ const deleteWithApple: AppThunk<Promise<DeletionOutcome>> = async (dispatch, get
     // Apple being out of reach must not keep anyone from deleting their records.
     const [revocation] = await Promise.allSettled([login.revoke?.()]);
     await deleteOn(login.server);
-    await dispatch(leaveDeletedAccount(revocation.status === 'fulfilled' ? 'done' : 'doneButApple'));
+    await dispatch(leaveDeletedAccount(login.account.id, revocation.status === 'fulfilled' ? 'done' : 'doneButApple'));
     return 'deleted';
 };
 
 export const deleteAccount: AppThunk<Promise<DeletionOutcome>> = async (dispatch, getState, { services }) => {
+    const account = selectAccount(getState());
     try {
-        if (selectAccount(getState())?.usesApple && services.auth?.providers.includes('apple')) {
+        if (account?.usesApple && services.auth?.providers.includes('apple')) {
             return await dispatch(deleteWithApple);
         }
         await deleteOn(dispatch(accountServer));
-        await dispatch(leaveDeletedAccount());
+        await dispatch(leaveDeletedAccount(account?.id));
         return 'deleted';
     } catch (error) {
         if (failedWith(error, 'recent-sign-in-required') || failedWith(error, 'unauthenticated')) {

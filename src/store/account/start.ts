@@ -31,11 +31,12 @@ export const startAccount: AppThunk<void> = (dispatch, getState, { services, dev
             await dispatch(job);
         }
     };
+    const leave = () => dispatch(leaveDeletedAccount(selectAccount(getState())?.id));
     const follow = (url: string) => (isSignInLink(url) ? dispatch(openSignInLink(url)) : undefined);
 
     dispatch(whenDispatched(cameToForeground, catchUp(setInUse(true))));
     dispatch(whenDispatched(wentToBackground, setInUse(false)));
-    dispatch(whenChanged([selectDeleted], runIf(selectDeleted, leaveDeletedAccount())));
+    dispatch(whenChanged([selectDeleted], runIf(selectDeleted, leave)));
     dispatch(whenChanged([selectLastSyncedAt], runIf(selectPurchaseAwaitsServer, checkStore)));
     network.onReconnect(catchUp(syncNow));
 

@@ -45,20 +45,30 @@ const open =
         return { client, scheduler: startSyncScheduler({ client, startTimer, random: Math.random }) };
     };
 
-/** Starts sync if it is not running. Signed out it does nothing, and it never rejects: failures are in the status. */
+/** Null when signed out. */
+const ensureRunning: AppThunk<Promise<Running | null>> = async (dispatch, getState, context) => {
+    const account = selectAccount(getState());
+    if (!account) {
+        return null;
+    }
+    const opening = running.get(context) ?? dispatch(open(account.id));
+    running.set(context, opening);
+    return opening;
+};
+
+/** Lets sync start afresh. */
+export const releaseSync: AppThunk<void> = (_dispatch, _getState, context) => {
+    running.delete(context);
+};
+
+/** Never rejects: failures are in the status. */
 const withScheduler =
     (job: (scheduler: SyncScheduler) => unknown): AppThunk =>
-    async (dispatch, getState, context) => {
-        const account = selectAccount(getState());
-        if (!account) {
-            return;
-        }
-        const opening = running.get(context) ?? dispatch(open(account.id));
-        running.set(context, opening);
-        await opening.then(
-            ({ scheduler }) => job(scheduler),
+    async dispatch => {
+        await dispatch(ensureRunning).then(
+            sync => sync && job(sync.scheduler),
             () => {
-                running.delete(context);
+                dispatch(releaseSync);
                 dispatch(syncChanged({ ...NOT_SYNCING, error: 'storage' }));
             },
         );
@@ -67,17 +77,12 @@ const withScheduler =
 export const syncNow = withScheduler(scheduler => scheduler.syncNow());
 export const setInUse = (inUse: boolean) => withScheduler(scheduler => scheduler.setInUse(inUse));
 
-/** Stops sync for good, and clears the records and whose they were. */
-export const eraseSynced: AppThunk = async (dispatch, _getState, context) => {
-    const sync = await running.get(context);
+/** Stops sync until it is released, and clears the records, the cursor and whose they were. */
+export const eraseSynced: AppThunk = async dispatch => {
+    const sync = await dispatch(ensureRunning);
     sync?.scheduler.stop();
     await sync?.client.erase();
     dispatch(syncChanged(NOT_SYNCING));
-};
-
-/** Lets sync start afresh after `eraseSynced`. */
-export const releaseSync: AppThunk<void> = (_dispatch, _getState, context) => {
-    running.delete(context);
 };
 
 /** How many of the person's changes exist only on this phone. */
