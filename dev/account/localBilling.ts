@@ -10,9 +10,9 @@ import {
     type LocalState,
 } from '../localReceipt';
 
-export type StoreAnswer = 'accepts' | 'refuses' | 'cancels' | 'unreachable';
+type StoreAnswer = 'accepts' | 'refuses' | 'cancels' | 'unreachable';
 
-export interface LocalBilling extends BillingService {
+interface LocalBilling extends BillingService {
     /** Changes the subscription as the store would. The app hears of it at its next `getEntitlement`. */
     setState(state: LocalState): Promise<StoreEntitlement>;
 }

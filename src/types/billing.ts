@@ -14,8 +14,7 @@ export interface StoreEntitlement extends Entitlement {
     receipt: Receipt;
 }
 
-export type PurchaseResult =
-    { outcome: 'purchased'; entitlement: StoreEntitlement } | { outcome: 'cancelled' | 'refused' };
+type PurchaseResult = { outcome: 'purchased'; entitlement: StoreEntitlement } | { outcome: 'cancelled' | 'refused' };
 
 /** The app store's own billing. Each call rejects when the store cannot be reached. */
 export interface BillingService {

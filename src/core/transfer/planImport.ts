@@ -9,7 +9,7 @@ type Entry = RecordOf<'event' | 'slip' | 'rule'>;
 
 export const SKIP_REASONS = ['alreadyHere', 'deleted', 'future', 'listFull', 'deviceBound'] as const;
 
-export type SkipReason = (typeof SKIP_REASONS)[number];
+type SkipReason = (typeof SKIP_REASONS)[number];
 
 export interface ImportPlan {
     added: Entry[];

@@ -9,7 +9,7 @@ export const LARGEST_IMPORT_MB = 20;
 
 export type FileProblem = 'notAnExport' | 'damaged' | 'newerVersion' | 'tooManyRules';
 
-export interface ExportedRecords {
+interface ExportedRecords {
     records: SyncedRecord[];
     /** The places in the file, counted from 1, of records that are not valid. */
     unreadable: number[];

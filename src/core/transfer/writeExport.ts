@@ -6,7 +6,7 @@ import type { Entitlement, SyncedRecord } from '../records/types';
 import { mergeIntoAccount } from '../sync/travel';
 import { EXPORT_FORMAT, EXPORT_VERSION, mapTimes } from './format';
 
-export interface ExportContents {
+interface ExportContents {
     account: Account | null;
     entitlement: Entitlement;
     onServer: readonly SyncedRecord[];

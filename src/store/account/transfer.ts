@@ -25,7 +25,7 @@ const impatient = (server: Server): Server => ({
 });
 
 /** `phoneOnly`: the server could not be reached, so the file lacks whatever this phone has not pulled. */
-export type ExportOutcome = 'saved' | 'phoneOnly' | 'cancelled';
+type ExportOutcome = 'saved' | 'phoneOnly' | 'cancelled';
 
 export const exportRecords: AppThunk<Promise<ExportOutcome>> = async (dispatch, getState, { services }) => {
     const account = selectAccount(getState());
