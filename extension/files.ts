@@ -1,6 +1,4 @@
-/** Each is built from `extension/pages/<name>.tsx`. */
-export const PAGES = ['interruption', 'panic', 'firstRun', 'popup'] as const;
-export type PageName = (typeof PAGES)[number];
+export type PageName = 'interruption' | 'panic' | 'firstRun' | 'popup';
 
 export const pageFile = (page: PageName): string => `${page}.html`;
 

@@ -13,6 +13,10 @@ import { aRule } from '../support/records';
 
 const extension = browserForBlocking({ restartable: true });
 
+// A site notes whether it could be seen, for the test to read once it has been opened anyway.
+const NOTE_OPACITY = `localStorage.noted = (localStorage.noted ?? '') + getComputedStyle(document.documentElement).opacity`;
+const notedOpacities = page => page.evaluate(`localStorage.noted ?? ''`);
+
 const tabWithPlayer = () =>
     until(async () => {
         for (const page of await extension.browser.pages()) {
@@ -26,7 +30,7 @@ test('a site that cached itself in a service worker is interrupted, and "Open an
     extension.web.routes.set('cached.example/worker.js', response =>
         response.setHeader('content-type', 'text/javascript').end(`onfetch = event => event.respondWith(
             event.request.mode === 'navigate'
-                ? new Response('<h1>Cached</h1>', { headers: { 'content-type': 'text/html' } })
+                ? new Response(${JSON.stringify(`<h1>Cached</h1><script>${NOTE_OPACITY}</script>`)}, { headers: { 'content-type': 'text/html' } })
                 : fetch(event.request));`),
     );
     const first = await extension.open('https://cached.example/');
@@ -42,6 +46,7 @@ test('a site that cached itself in a service worker is interrupted, and "Open an
     const page = await extension.open('https://cached.example/later');
     await press(page, 'Open anyway');
     await untilShown(page, 'Cached');
+    expect(await notedOpacities(page)).toMatch(/^0+$/);
     expect(await page.evaluate(`fetch('/through-worker').then(response => response.ok)`)).toBe(true);
     expect(await extension.events()).toMatchObject([{ triggerDomain: 'cached.example', outcome: 'bypassed' }]);
 
@@ -49,13 +54,20 @@ test('a site that cached itself in a service worker is interrupted, and "Open an
     await untilShown(page, 'player');
 });
 
-test('Back to a page that was opened anyway is interrupted', async () => {
-    const page = await extension.openedAnyway();
+test('Back to a page that was opened anyway is interrupted, and never shows it', async () => {
+    extension.web.routes.set(
+        'adult.example/',
+        `<h1>Site</h1><script>onpageshow = event => event.persisted && (${NOTE_OPACITY})</script>`,
+    );
+    const page = await extension.openedAnyway('https://adult.example/');
     await navigate(page, 'https://news.example/');
     await page.evaluate('history.back()');
 
     await untilShown(page, 'player');
     expect(extension.web.requestsTo('adult.example')).toHaveLength(1);
+    await press(page, 'Open anyway');
+    await untilShown(page, 'Site');
+    expect(await notedOpacities(page)).not.toContain('1');
 });
 
 test('a blocked address that starts the browser, with the site out of reach, is interrupted from saved rules', async () => {

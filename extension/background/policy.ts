@@ -48,12 +48,3 @@ export const policyOf = (state: BackgroundState, now: number): Policy => {
         source: fromApp ? 'browser_ext' : 'desktop_ext',
     };
 };
-
-// A browser's storage gives objects back with their keys in an order of its own.
-const withSortedKeys = (_key: string, value: unknown): unknown =>
-    value && typeof value === 'object' && !Array.isArray(value)
-        ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
-        : value;
-
-export const samePolicy = (a: Policy, b: Policy): boolean =>
-    JSON.stringify(a, withSortedKeys) === JSON.stringify(b, withSortedKeys);

@@ -2,7 +2,8 @@ import { createInTurn } from '../../src/core/storage/inTurn';
 import type { Engine } from '../blocking/engine';
 import { createChannel } from '../messaging/channel';
 import type { Switchboard } from '../messaging/switchboard';
-import { isProAt, policyOf, samePolicy, type Policy } from './policy';
+import { isProAt, policyOf, type Policy } from './policy';
+import { sameJson } from './sameJson';
 import type { BackgroundState } from './state';
 
 // The policy is kept in `storage.session`, so a background that wakes can act before the records are read, and the
@@ -54,7 +55,7 @@ export const publishPolicy = (
         inTurn(async () => {
             published ??= await readPublished();
             const policy = policyOf(await state, Date.now());
-            if (published.policy && published.policyEnforced && samePolicy(policy, published.policy)) {
+            if (published.policy && published.policyEnforced && sameJson(policy, published.policy)) {
                 return published.policy;
             }
             // If the browser refuses the rules, the backstops still follow the policy and the next refresh tries again.

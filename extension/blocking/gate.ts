@@ -129,6 +129,7 @@ export const createGate = (scene: Scene): Gate => {
             headings.delete(tabId);
             void setPass(scene, tabId, undefined);
             void replaceStop(scene, tabId, undefined);
+            tabs.closed.add(tabId);
         },
 
         forward: (tabId, url) => {

@@ -18,6 +18,9 @@ const forgetVisit = ({ engine }: Scene, stop: Stop | undefined) =>
 
 /** A reloaded page takes up the play that its tab already has. */
 const startPlay = async ({ tabs, ledger, policy, matcher }: Scene, tabId: number, stop: Stop): Promise<View> => {
+    if (tabs.closed.has(tabId)) {
+        return OVER;
+    }
     const verdict = stop.url === null ? null : matcher.matchUrl(stop.url);
     const tuning = policy.styles[verdict ? 'blocked' : 'panic'];
     const play = stop.play ?? {

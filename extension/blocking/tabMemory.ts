@@ -33,6 +33,8 @@ export interface TabMemory {
     get(tabId: number): TabState;
     /** Takes effect at once. Resolves when it would outlive the background. */
     change(tabId: number, changes: TabState): Promise<void>;
+    /** A tab's last messages can arrive after it has closed. Nothing more is remembered for these. */
+    closed: Set<number>;
 }
 
 // `storage.session` is never written to disk, so a full address is safe in it.
@@ -50,12 +52,14 @@ export const playsInTabs = async (): Promise<Set<string | undefined>> =>
 export const openTabMemory = async (): Promise<TabMemory> => {
     const prefix = `${TABS}${chrome.extension.inIncognitoContext ? 'private' : 'main'}/`;
     const tabs = new Map((await readTabs(prefix)).map(([key, tab]) => [Number(key.slice(prefix.length)), tab]));
+    const closed = new Set<number>();
     return {
+        closed,
         ids: () => [...tabs.keys()],
         get: tabId => tabs.get(tabId) ?? {},
         change: async (tabId, changes) => {
             const tab = { ...tabs.get(tabId), ...changes };
-            if (tab.stop || tab.pass) {
+            if ((tab.stop || tab.pass) && !closed.has(tabId)) {
                 tabs.set(tabId, tab);
                 await chrome.storage.session.set({ [prefix + tabId]: tab });
             } else if (tabs.delete(tabId)) {

@@ -1,6 +1,7 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATALOGUE } from '../../src/assets/content/catalogue';
+import Box from '../../src/components/Box';
 import Player from '../../src/components/player/Player';
 import SuggestButton from '../../src/components/SuggestButton';
 import { MediaContext } from '../../src/context/MediaContext';
@@ -24,16 +25,20 @@ const TabPlayer: FC<TabPlayerProps> = ({ view: { tuning, rotation, reason, guess
     const [plan] = useState(() => planPlay(tuning, CATALOGUE, rotation, Math.random));
     return (
         <MediaContext value={browserMedia}>
-            <Player
-                plan={plan}
-                tuning={tuning}
-                reason={reason ?? undefined}
-                counted
-                extraAction={guessed && <SuggestButton textOf={status => t(`suggest.${status}`)} onSuggest={suggest} />}
-                onItemShown={noteShown}
-                onOutcome={outcome => interruptionChannel.ask('decide', outcome)}
-                onDone={onDone}
-            />
+            <Box role="main" flex={1}>
+                <Player
+                    plan={plan}
+                    tuning={tuning}
+                    reason={reason ?? undefined}
+                    counted
+                    extraAction={
+                        guessed && <SuggestButton textOf={status => t(`suggest.${status}`)} onSuggest={suggest} />
+                    }
+                    onItemShown={noteShown}
+                    onOutcome={outcome => interruptionChannel.ask('decide', outcome)}
+                    onDone={onDone}
+                />
+            </Box>
         </MediaContext>
     );
 };

@@ -15,8 +15,14 @@ const veilUntilAllowed = async () => {
     }
 };
 
+// Chromium applies no rules yet to the tabs that it opens or restores as it starts.
+const mayBeFromStartUp = () => {
+    const [timing] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+    return (history.length <= 1 && !document.referrer) || timing?.type === 'back_forward';
+};
+
 // Only secure pages have service workers.
-if (navigator.serviceWorker?.controller) {
+if (mayBeFromStartUp() || navigator.serviceWorker?.controller) {
     void veilUntilAllowed();
 }
 window.addEventListener('pageshow', event => event.persisted && veilUntilAllowed());

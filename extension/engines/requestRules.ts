@@ -2,6 +2,7 @@ import { hostOfUrl } from '../../src/core/domains/host';
 import { registrableDomain } from '../../src/core/domains/registrable';
 import { SEARCH_ENGINES } from '../../src/core/matching/safeSearch';
 import type { Policy } from '../background/policy';
+import { sameJson } from '../background/sameJson';
 import type { Pass } from '../blocking/tabMemory';
 
 export type Rule = chrome.declarativeNetRequest.Rule;
@@ -60,10 +61,19 @@ const policyRules = (dialect: Dialect, policy: Policy): Draft[] => [
 /** The whole policy is one atomic update, which the browser keeps across restarts. */
 export const installPolicy = async (dialect: Dialect, policy: Policy): Promise<void> => {
     const installed = await chrome.declarativeNetRequest.getDynamicRules();
-    await chrome.declarativeNetRequest.updateDynamicRules({
-        removeRuleIds: installed.map(rule => rule.id),
-        addRules: numbered(policyRules(dialect, policy)),
-    });
+    const addRules = numbered(policyRules(dialect, policy));
+    // An update makes the browser compile rules, so a change of style should not cause one.
+    if (
+        !sameJson(
+            addRules,
+            installed.sort((a, b) => a.id - b.id),
+        )
+    ) {
+        await chrome.declarativeNetRequest.updateDynamicRules({
+            removeRuleIds: installed.map(rule => rule.id),
+            addRules,
+        });
+    }
 };
 
 const RULES_A_PASS = 2;

@@ -5,6 +5,7 @@ import { BROWSERS, type BrowserName } from '../../extension/blocking/engine';
 import { FILES } from '../../extension/files';
 import { ICON_SIZES, iconFile, manifestFor } from '../../extension/manifest';
 import { version } from '../../package.json';
+import notice from '../../src/assets/content/notice.json';
 import { compileBlockList, type CompiledList } from '../blocklist/compile';
 import { fromRoot } from '../paths';
 import { bundlePages, bundleScript, type Files } from './bundle';
@@ -51,6 +52,7 @@ export const buildExtension = async (options: BuildOptions): Promise<BuildReport
         [FILES.guard]: await bundleScript('extension/content/guard.ts'),
         [FILES.listIndex]: new Uint8Array(list.index),
         [FILES.listRules]: JSON.stringify(list.rules),
+        'NOTICE.txt': [...notice, ...list.rules.credits.map(credit => `Block list: ${credit}`)].join('\n\n'),
     };
 
     const safari = browsers.includes('safari') ? safariListRules(list.safari) : undefined;

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { build as esbuild } from 'esbuild';
 import type { InlineConfig, Rolldown } from 'vite';
-import { pageFile, PAGES } from '../../extension/files';
+import { pageFile } from '../../extension/files';
 import fontSources from '../../src/assets/fonts.json';
 import { fromRoot } from '../paths';
 import { reactNativeWebConfig } from '../web/viteConfig';
-import { fontFile, pageHtml } from './pageHtml';
+import { fontFile, modulePageHtml, playerPageHtml } from './pageHtml';
 
 /** Contents by path inside the extension. */
 export type Files = Record<string, string | Uint8Array>;
@@ -23,8 +23,7 @@ export const bundleScript = async (entry: string): Promise<string> => {
     return outputFiles.map(file => file.text).join('');
 };
 
-/** The pages with their scripts, media and fonts. They are the same in every build. */
-export const bundlePages = async (): Promise<Files> => {
+const buildPageScripts = async (entries: string[], format: 'es' | 'iife'): Promise<Files> => {
     const vite = await import('vite');
     const config = vite.mergeConfig(reactNativeWebConfig('production'), {
         root: fromRoot(),
@@ -32,21 +31,34 @@ export const bundlePages = async (): Promise<Files> => {
         build: {
             write: false,
             chunkSizeWarningLimit: 1000,
-            modulePreload: { polyfill: false },
+            modulePreload: false,
             rolldownOptions: {
-                input: Object.fromEntries(PAGES.map(page => [page, fromRoot(`extension/pages/${page}.tsx`)])),
-                output: { entryFileNames: 'pages/[name].js', chunkFileNames: 'pages/[name]-[hash].js' },
+                input: entries.map(entry => fromRoot(`extension/pages/${entry}.tsx`)),
+                // Only Vite's preload helper reads it, and preloading is off.
+                transform: { define: { 'import.meta': '{}' } },
+                output: { format, entryFileNames: 'pages/[name].js', chunkFileNames: 'pages/shared-[hash].js' },
             },
         },
     } satisfies InlineConfig);
     const { output } = (await vite.build(config)) as Rolldown.RolldownOutput;
+    return Object.fromEntries(output.map(file => [file.fileName, file.type === 'chunk' ? file.code : file.source]));
+};
 
-    return Object.fromEntries([
-        ...output.map(file => [file.fileName, file.type === 'chunk' ? file.code : file.source]),
-        ...PAGES.map(page => [pageFile(page), pageHtml(page, `pages/${page}.js`)]),
-        ...Object.entries(fontSources).map(([family, source]) => [
+/** The pages with their scripts, media and fonts. They are the same in every build. */
+export const bundlePages = async (): Promise<Files> => ({
+    // One classic script starts sooner than a chain of modules.
+    ...(await buildPageScripts(['interruption'], 'iife')),
+    [pageFile('interruption')]: playerPageHtml(),
+    [pageFile('panic')]: playerPageHtml(),
+
+    ...(await buildPageScripts(['firstRun', 'popup'], 'es')),
+    [pageFile('firstRun')]: modulePageHtml('firstRun'),
+    [pageFile('popup')]: modulePageHtml('popup'),
+
+    ...Object.fromEntries(
+        Object.entries(fontSources).map(([family, source]) => [
             fontFile(family),
             readFileSync(require.resolve(source)),
         ]),
-    ]);
-};
+    ),
+});

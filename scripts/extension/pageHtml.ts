@@ -21,8 +21,7 @@ const STYLE = [
 const firstFrame = (): string =>
     `<div id="first">${readFileSync(fromRoot('src/assets/icon.svg'), 'utf8')}${common.tagline}</div>`;
 
-/** A page that takes a site's place holds its first frame, which needs no script, font or other file. */
-export const pageHtml = (page: PageName, script: string): string => `<!doctype html>
+const pageHtml = (root: string, loaders: string[]): string => `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
@@ -31,8 +30,20 @@ export const pageHtml = (page: PageName, script: string): string => `<!doctype h
 <style>${STYLE}</style>
 </head>
 <body>
-<div id="root">${page === 'interruption' || page === 'panic' ? firstFrame() : ''}</div>
-<script type="module" src="/${script}"></script>
+<div id="root">${root}</div>
+${loaders.join('\n')}
 </body>
 </html>
 `;
+
+export const modulePageHtml = (page: PageName): string =>
+    pageHtml('', [`<script type="module" src="/pages/${page}.js"></script>`]);
+
+/** Holds its first frame, which waits for no script, font or other file. */
+export const playerPageHtml = (): string =>
+    pageHtml(firstFrame(), [
+        '<script async src="/pages/interruption.js"></script>',
+        ...Object.keys(fontSources).map(
+            family => `<link rel="preload" as="font" crossorigin href="/${fontFile(family)}">`,
+        ),
+    ]);

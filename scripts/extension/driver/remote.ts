@@ -37,8 +37,14 @@ export const REMOTE_PAGE = { file: 'remote.html', html: '<!doctype html><title>R
 export const openRemote = async ({ browser, origin }: Launched): Promise<Remote> => {
     const page = await browser.newPage();
     // Firefox's driver reports no load for an extension's page.
-    page.goto(`${origin}/${REMOTE_PAGE.file}`).catch(() => undefined);
-    await until(() => page.evaluate('chrome.runtime.id'), 'the extension to start');
+    const load = () => page.goto(`${origin}/${REMOTE_PAGE.file}`).catch(() => undefined);
+    void load();
+    await until(async () => {
+        if (await page.evaluate(`location.protocol === 'chrome-error:'`)) {
+            await load();
+        }
+        return page.evaluate('chrome.runtime.id');
+    }, 'the extension to start');
     return {
         page,
         ask: async (channel, message, input) => {
