@@ -1,3 +1,0 @@
-import { startInterruption } from './startInterruption';
-
-void startInterruption('panic');
