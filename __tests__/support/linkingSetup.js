@@ -12,9 +12,10 @@ export const NO_DELAYS = ['blocked', 'panic'].map(slot => aStyle(slot, { style: 
 /** Replaces what the first-run page's field holds, and presses Enter. */
 export const enterCode = async (page, code) => {
     await page.bringToFront();
-    await until(() =>
-        page.evaluate(`(field => (field.focus(), field.select(), true))(document.querySelector('input'))`),
-    );
+    await untilText(page, 'Code from your phone');
+    // A text field puts its caret back once, in the frame after it first shows.
+    await page.evaluate('new Promise(done => requestAnimationFrame(() => requestIdleCallback(() => done())))');
+    await page.evaluate(`(field => (field.focus(), field.select()))(document.querySelector('input'))`);
     await page.keyboard.type(code);
     await page.keyboard.press('Enter');
 };
