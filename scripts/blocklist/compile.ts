@@ -4,7 +4,7 @@ import { buildDomainIndex } from '../../src/core/matching/domainIndex';
 import { SEARCH_ENGINES } from '../../src/core/matching/safeSearch';
 import { chromiumLayers, type Layer, safariLayers } from './browserLayers';
 import { PUBLIC_FOLDER, writeWhole } from './folders';
-import { hintPattern, hostPatterns } from './hostPatterns';
+import { hostPatterns, nameHints } from './hostPatterns';
 import { readSources, type Skipped, type Sources } from './sources';
 
 export interface CompileOptions {
@@ -31,7 +31,7 @@ const listRules = ({ listed, date, credits, neverBlock, adultTlds, nameLayers }:
     credits,
     neverBlock,
     adultTlds,
-    nameHint: hintPattern(nameLayers),
+    nameHints: nameHints(nameLayers),
     nameRules: nameLayers.flatMap(hostPatterns),
     safeSearchHosts: Object.fromEntries(
         SEARCH_ENGINES.flatMap(({ domains, forcedHost }) =>

@@ -1,11 +1,10 @@
 import { PUNYCODE_MARK } from '../../src/core/domains/host';
 import type { ListRules } from '../../src/core/matching/builtInList';
+import { LONGEST_HINT, SHORTEST_HINT } from '../../src/core/matching/hintFilter';
 import { choicePattern, type NameLayer, spellings } from './nameRules';
 
 /** V8 stops optimising a regular expression at 20 KB, which makes it about ten times slower. */
 const LONGEST_PATTERN = 20_000;
-/** Enough of a word that few hosts hold it by chance. */
-const HINT_LENGTH = 6;
 
 // Sharing prefixes lets a backtracking engine rule out thousands of words in a few steps.
 const sharingPrefixes = (words: string[]): string => {
@@ -46,6 +45,12 @@ export const hostPatterns = (layer: NameLayer): ListRules['nameRules'] => {
     );
 };
 
-/** One short pattern for the openings of all rules. A host without any of them can skip every layer. */
-export const hintPattern = (layers: NameLayer[]): string =>
-    sharingPrefixes(layers.flatMap(wordsOf).map(word => word.slice(0, HINT_LENGTH)));
+const hintOf = (word: string): string => {
+    const hint = word.replace(/~.*/, '').slice(0, LONGEST_HINT);
+    if (hint.length < SHORTEST_HINT) {
+        throw new Error(`A name rule must open with ${SHORTEST_HINT} fixed characters: ${word}`);
+    }
+    return hint;
+};
+
+export const nameHints = (layers: NameLayer[]): string[] => [...new Set(layers.flatMap(wordsOf).map(hintOf))];

@@ -1,9 +1,10 @@
 import bundled from '../../../blocklist/compiled/bundled.json';
 import { type BuiltInList, type ListRules, openBuiltInList } from './builtInList';
 
-export const BUNDLED_LIST_EDITION: Pick<ListRules, 'size' | 'date'> = {
+export const BUNDLED_LIST_EDITION: Pick<ListRules, 'size' | 'date' | 'credits'> = {
     size: bundled.rules.size,
     date: bundled.rules.date,
+    credits: bundled.rules.credits,
 };
 
 let opened: BuiltInList | undefined;

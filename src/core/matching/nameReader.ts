@@ -1,4 +1,5 @@
 import { PUNYCODE_MARK } from '../domains/host';
+import { hintFilter } from './hintFilter';
 
 export const NAME_CAUSES = ['exception', 'mirror', 'name'] as const;
 
@@ -8,8 +9,8 @@ export type NameCause = (typeof NAME_CAUSES)[number];
 export interface NamePatterns {
     /** The first that is found decides. An `international` one can be found only in a host with punycode. */
     nameRules: { cause: NameCause; pattern: string; international: boolean }[];
-    /** A shortcut: where this is not found, no rule is. */
-    nameHint: string;
+    /** The openings of all rules. A host without any of them can skip every pattern. */
+    nameHints: string[];
 }
 
 // Compiling them all takes milliseconds, which a waking extension would spend before it lets a page load.
@@ -18,16 +19,17 @@ const compiledOnUse = (pattern: string): ((text: string) => boolean) => {
     return text => (search ??= new RegExp(pattern)).test(text);
 };
 
-export const nameReader = ({ nameRules, nameHint }: NamePatterns): ((host: string) => NameCause | undefined) => {
-    const hasHint = compiledOnUse(nameHint);
+export const nameReader = ({ nameRules, nameHints }: NamePatterns): ((host: string) => NameCause | undefined) => {
+    let hasHint: ((host: string) => boolean) | undefined;
     const anyRules = nameRules.map(rule => ({ ...rule, isIn: compiledOnUse(rule.pattern) }));
     const plainRules = anyRules.filter(({ international }) => !international);
 
     return host => {
-        const dotted = `.${host}`;
-        if (!hasHint(dotted)) {
+        hasHint ??= hintFilter(nameHints);
+        if (!hasHint(host)) {
             return undefined;
         }
+        const dotted = `.${host}`;
         return (host.includes(PUNYCODE_MARK) ? anyRules : plainRules).find(({ isIn }) => isIn(dotted))?.cause;
     };
 };
