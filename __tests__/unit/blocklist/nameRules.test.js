@@ -1,5 +1,5 @@
 import { compileBlockList } from '../../../scripts/blocklist/compile';
-import { hintPattern, hostPatterns } from '../../../scripts/blocklist/hostPatterns';
+import { hostPatterns, nameHints } from '../../../scripts/blocklist/hostPatterns';
 import { parseNameRules } from '../../../scripts/blocklist/nameRules';
 import { asciiHost } from '../../../src/core/domains/host';
 import { isGuessFromName } from '../../../src/core/matching/causes';
@@ -18,12 +18,16 @@ describe('the rule language', () => {
         ['.{красный}{дом}?.', 'красный a.красныйдом', 'красныйкот'],
     ])('%j', (text, matched, unmatched) => {
         const layer = { cause: 'name', rules: parseNameRules(text) };
-        const read = nameReader({ nameRules: hostPatterns(layer), nameHint: hintPattern([layer]) });
+        const read = nameReader({ nameRules: hostPatterns(layer), nameHints: nameHints([layer]) });
         expect(hostsOf(`${matched} ${unmatched}`).filter(read)).toEqual(hostsOf(matched));
     });
 
     test.each(['{red blue', 'Red', 'red/car', '69', '{}', '{red}?', 'красный'])('%s is refused', text => {
         expect(() => parseNameRules(text)).toThrow('cannot be read');
+    });
+
+    test.each(['av', '.a~red'])('%s is too short to look for', text => {
+        expect(() => nameHints([{ cause: 'name', rules: parseNameRules(text) }])).toThrow('must open with');
     });
 });
 
@@ -49,8 +53,18 @@ describe('the built-in name rules', () => {
             'words that run together',
             'kidsexchange newsexpress aeroticket popcornnews whorepresents shoppaints maxvideo',
         ],
+        ['words of other languages', 'embotits bdsmoi gamisindonesia safadasht uspornost dowcipki lesexos erotiseis'],
+        ['words that open like a brand', 'sharesomething skyprivatejet clothoffice manhwareader'],
+        ['sexual health', 'gaysexualhealth sexinfo incestaware'],
+        ['a Thai place', 'หนองปรือ'],
         ['machine-made names', 'd1sexxxb.cloudfront.net'],
     ])('leave %s open', (_, names) => expect(hostsOf(names).filter(isBlocked)).toEqual([]));
+
+    test('the hints never hide a rule', () => {
+        const searches = rules.nameRules.map(({ cause, pattern }) => ({ cause, search: new RegExp(pattern) }));
+        const withoutHints = host => searches.find(({ search }) => search.test(`.${host}`))?.cause;
+        expect(ruleHosts(5000).filter(host => read(host) !== withoutHints(host))).toEqual([]);
+    });
 
     test("Safari's conditions have no alternation, and agree with core", () => {
         const layers = safari.filter(({ cause }) => NAME_CAUSES.includes(cause));
