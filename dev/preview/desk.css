@@ -24,7 +24,7 @@ iframe {
 
 aside {
     box-sizing: border-box;
-    width: 460px;
+    width: 520px;
     max-height: 100vh;
     padding: 16px;
     overflow: auto;
@@ -79,6 +79,10 @@ input {
     border-radius: 5px;
     background: #22252a;
     font: inherit;
+}
+
+a {
+    color: #61afff;
 }
 
 button {

@@ -3,8 +3,10 @@ import { createRoot } from 'react-dom/client';
 import App from '../../App';
 import { browserMedia } from '../../extension/media/browserMedia';
 import type { Services } from '../../src/types/services';
+import { DEMO_SITE_URL } from '../demoSite';
 import AccountControls from './account/AccountControls';
 import { previewAccountServices } from './account/previewAccountServices';
+import { Group } from './controls/parts';
 import PhoneControls from './controls/PhoneControls';
 import { previewProtection } from './protection/previewProtection';
 import ProtectionControls from './protection/ProtectionControls';
@@ -35,6 +37,15 @@ const panel = window.parent.document.getElementById('controls')!;
 panel.replaceChildren();
 const controls = createPortal(
     <>
+        <Group title="Extension">
+            <p>
+                With the dev extension loaded,{' '}
+                <a href={DEMO_SITE_URL} target="_blank" rel="noreferrer">
+                    this harmless demo site
+                </a>{' '}
+                is blocked.
+            </p>
+        </Group>
         <PhoneControls />
         <AccountControls />
         <ProtectionControls />
