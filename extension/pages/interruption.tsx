@@ -5,6 +5,8 @@ import { interruptionChannel, type View } from '../messaging/interruptionChannel
 const slot = isPage(location.href, 'panic') ? 'panic' : 'blocked';
 const view = interruptionChannel.ask('open', slot).catch((): View => ({ kind: 'failed' }));
 
+// Preloading these from the HTML would delay its first frame in Firefox.
+document.fonts.forEach(font => font.load());
 void import('./mountInterruption').then(async ({ mountInterruption }) => mountInterruption(await view));
 
 // Chromium refuses to reload the page for as long as its history entry remembers the site that led here.

@@ -36,7 +36,13 @@ const buildPageScripts = async (entries: string[], format: 'es' | 'iife'): Promi
                 input: entries.map(entry => fromRoot(`extension/pages/${entry}.tsx`)),
                 // Only Vite's preload helper reads it, and preloading is off.
                 transform: { define: { 'import.meta': '{}' } },
-                output: { format, entryFileNames: 'pages/[name].js', chunkFileNames: 'pages/shared-[hash].js' },
+                output: {
+                    format,
+                    entryFileNames: 'pages/[name].js',
+                    chunkFileNames: 'pages/shared-[hash].js',
+                    // A browser reads and hashes an ASCII script in half the bytes.
+                    minify: { compress: true, mangle: true, codegen: { removeWhitespace: true, asciiOnly: true } },
+                },
             },
         },
     } satisfies InlineConfig);

@@ -21,7 +21,7 @@ const STYLE = [
 const firstFrame = (): string =>
     `<div id="first">${readFileSync(fromRoot('src/assets/icon.svg'), 'utf8')}${common.tagline}</div>`;
 
-const pageHtml = (root: string, loaders: string[]): string => `<!doctype html>
+const pageHtml = (root: string, script: string): string => `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
@@ -31,19 +31,14 @@ const pageHtml = (root: string, loaders: string[]): string => `<!doctype html>
 </head>
 <body>
 <div id="root">${root}</div>
-${loaders.join('\n')}
+${script}
 </body>
 </html>
 `;
 
 export const modulePageHtml = (page: PageName): string =>
-    pageHtml('', [`<script type="module" src="/pages/${page}.js"></script>`]);
+    pageHtml('', `<script type="module" src="/pages/${page}.js"></script>`);
 
 /** Holds its first frame, which waits for no script, font or other file. */
 export const playerPageHtml = (): string =>
-    pageHtml(firstFrame(), [
-        '<script async src="/pages/interruption.js"></script>',
-        ...Object.keys(fontSources).map(
-            family => `<link rel="preload" as="font" crossorigin href="/${fontFile(family)}">`,
-        ),
-    ]);
+    pageHtml(firstFrame(), '<script async src="/pages/interruption.js"></script>');
