@@ -1,6 +1,7 @@
 import type { Engine } from '../blocking/engine';
 import type { Pass } from '../blocking/tabMemory';
-import { pageFile, pageUrl } from '../files';
+import { pageFile } from '../files';
+import { interrupt } from './interrupt';
 import {
     allow,
     FIRST_FREE_ID,
@@ -59,8 +60,6 @@ const passRules = (tabId: number, pass: Pass): Draft[] => {
 
 const admittedIds = async (): Promise<number[]> =>
     (await chrome.declarativeNetRequest.getSessionRules()).map(rule => rule.id).filter(id => id >= FIRST_FREE_ID);
-
-const interrupt = (tabId: number) => chrome.tabs.update(tabId, { url: pageUrl('interruption') });
 
 /** The browser stops requests by its own rules, with the background asleep. The listeners only learn the address. */
 export const chromiumEngine: Engine = {

@@ -1,6 +1,6 @@
 import type { Engine } from '../blocking/engine';
 import type { Pass } from '../blocking/tabMemory';
-import { pageUrl } from '../files';
+import { interrupt } from './interrupt';
 import {
     allow,
     installPass,
@@ -51,8 +51,6 @@ const passRules = (pass: Pass): Draft[] => {
     ];
     return conditions.map(condition => allow(safariDialect, PRIORITY.pass, condition));
 };
-
-const interrupt = (tabId: number) => chrome.tabs.update(tabId, { url: pageUrl('interruption') });
 
 /** The browser's rules block the request, and the background then opens the interruption. */
 export const safariEngine: Engine = {

@@ -1,4 +1,5 @@
 import { setImmediate as settled } from 'node:timers/promises';
+import fc from 'fast-check';
 import { startBackground } from '../../../extension/background/startBackground';
 import { safariEngine } from '../../../extension/engines/safariEngine';
 import { pageUrl } from '../../../extension/files';
@@ -108,6 +109,43 @@ test('a page that opens and closes blocked tabs in a loop does not flood the his
         await settled();
     }
     expect(state.records.all('event')).toHaveLength(3);
+});
+
+test('in any order of visits, each request to a blocked site is one that the user chose', async () => {
+    const visits = fc.array(
+        fc.record({
+            tab: fc.constantFrom(0, 1),
+            url: fc.constantFrom(SITE, 'https://other.xxx/', 'https://news.example/', 'https://short.example/'),
+            choice: fc.constantFrom('bypassed', 'resisted', 'none'),
+        }),
+        { minLength: 4, maxLength: 8 },
+    );
+    const property = fc.asyncProperty(visits, async steps => {
+        const { safari, state } = await start();
+        safari.redirects.set('https://short.example/', SITE);
+        const tabs = [await safari.openTab('about:blank'), await safari.openTab('about:blank')];
+        const interrupted = steps.filter(step => step.url !== 'https://news.example/');
+        for (const step of steps) {
+            const tab = tabs[step.tab];
+            await tab.go(step.url);
+            if (interrupted.includes(step)) {
+                expect(await tab.ask('interruption', 'open', 'blocked')).toMatchObject({ kind: 'play' });
+                if (step.choice === 'bypassed') {
+                    await tab.go((await openAnyway(tab)).url);
+                } else if (step.choice === 'resisted') {
+                    await tab.ask('interruption', 'decide', 'resisted');
+                }
+            }
+        }
+
+        const choices = interrupted.map(step => step.choice).filter(choice => choice !== 'none');
+        const outcomes = state.records.all('event').map(event => event.outcome);
+        expect(outcomes.filter(outcome => outcome !== 'abandoned')).toEqual(choices);
+        expect(safari.requests.filter(url => /adult|xxx/.test(url))).toHaveLength(
+            choices.filter(choice => choice === 'bypassed').length,
+        );
+    });
+    await fc.assert(property, { seed: 1, numRuns: 20 });
 });
 
 test('10,000 custom rules and SafeSearch are rules that Safari takes', async () => {

@@ -1,11 +1,9 @@
+import { suggest } from './suggest';
+
 export const interruption = {
     extensionDescription: 'Keeps the sites you want to leave behind from loading, and gives the urge a moment to pass.',
     closeTab: 'Close this tab',
-    suggest: {
-        ask: 'Not an adult site?',
-        noted: 'Noted. You can allow it later from the block list in the app.',
-        failed: 'That was not saved. Try again',
-    },
+    suggest,
     unlock: {
         title: 'Unlock blocking',
         body: 'This site is on your list, but blocking needs Ebbline Pro. Subscribe or renew in the phone app, then link this browser. Your settings are kept.',
@@ -27,7 +25,7 @@ export const interruption = {
         body: 'This pause is over. You can close the tab and carry on.',
     },
     failed: {
-        title: 'Ebbline did not answer',
-        body: 'The site was not opened. Try again, and restart the browser if this keeps happening.',
+        title: 'Ebbline didn’t answer',
+        body: 'The site wasn’t opened. Try again, and restart the browser if this keeps happening.',
     },
 } as const;

@@ -1,0 +1,4 @@
+import { pageUrl } from '../files';
+
+export const interrupt = (tabId: number): Promise<unknown> =>
+    chrome.tabs.update(tabId, { url: pageUrl('interruption') });
