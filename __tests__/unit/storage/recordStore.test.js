@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import * as z from 'zod';
 import { memoryStorage } from '../../../dev/memoryStorage';
+import { edited } from '../../../src/core/records/merge';
 import { openDocument } from '../../../src/core/storage/document';
 import { openRecordStore } from '../../../src/core/storage/recordStore';
-import { aRule, aSlip, anEvent } from '../../support/records';
+import { aReason, aRule, aSlip, anEvent } from '../../support/records';
 
 const events = (count, from = 0) => Array.from({ length: count }, (_, index) => anEvent({ id: `e${from + index}` }));
 const idsIn = store => store.all('event').map(event => event.id);
@@ -85,6 +86,26 @@ test('when both copies are cut short, whole records are saved, the copies are ke
     expect((await openRecordStore(storage)).openedIncomplete).toBe(false);
 });
 
+test('two damaged copies that disagree give each record once, and bring no deleted one back', async () => {
+    const [slip, last] = [aSlip(), aSlip()];
+    const storage = await storageWith([slip, last]);
+    const older = storage.values.get('records/slip/00000');
+    await (await openRecordStore(storage)).save([{ ...slip, deleted: true }]);
+    storage.values.set('records/slip/00000', older);
+    storage.values.forEach((text, key) => storage.values.set(key, text.slice(0, -40)));
+    expect((await openRecordStore(storage)).all('slip')).toEqual([{ ...slip, deleted: true, note: null }]);
+});
+
+test('what a later version of the app stored is refused and left as it is', async () => {
+    const storage = await storageWith(events(3));
+    await (await openDocument(storage, 'note', z.string(), '')).update(() => 'kept');
+    storage.values.forEach((text, key) => storage.values.set(key, text.replace(/^1/, '2')));
+    const stored = new Map(storage.values);
+    await expect(openRecordStore(storage)).rejects.toThrow('later version');
+    await expect(openDocument(storage, 'note', z.string(), '')).rejects.toThrow('later version');
+    expect(storage.values).toEqual(stored);
+});
+
 test('a failed or invalid save changes nothing, and the next one works', async () => {
     const storage = memoryStorage();
     const store = await openRecordStore(storage);
@@ -95,11 +116,14 @@ test('a failed or invalid save changes nothing, and the next one works', async (
     expect(idsIn(store)).toEqual(['e2']);
 });
 
-test('deleting a slip erases its note from every copy on disk, a damaged one too', async () => {
-    const slip = aSlip({ note: 'Private words' });
-    const storage = await storageWith([slip]);
-    storage.values.set('records/slip/00000', storage.values.get('records/slip/00000').slice(0, -1));
-    await (await openRecordStore(storage)).save([{ ...slip, deleted: true }]);
+test.each([
+    ['deleting a slip', aSlip({ note: 'Private words' }), { deleted: true }],
+    ['emptying the reason', aReason({ text: 'Private words' }), { text: '', nextAction: '' }],
+])('%s erases its words from every copy on disk, a damaged one too', async (_, record, deletion) => {
+    const storage = await storageWith([record]);
+    const key = `records/${record.type}/00000`;
+    storage.values.set(key, storage.values.get(key).slice(0, -1));
+    await (await openRecordStore(storage)).save([edited(record, deletion, Date.now())]);
     expect([...storage.values.values()].join()).not.toContain('Private words');
 });
 

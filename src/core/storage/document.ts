@@ -21,7 +21,7 @@ export const openDocument = async <Value>(
 ): Promise<StoredDocument<Value>> => {
     const key = documentKey(name);
     const inTurn = createInTurn();
-    const readings = await readMirrored(storage, [key], (item): item is Value => schema.safeParse(item).success);
+    const readings = await readMirrored(storage, [key], items => items.filter(item => schema.safeParse(item).success));
     let value = schema.safeParse(readings.get(key)?.items[0]).data ?? initial;
 
     return {

@@ -1,4 +1,4 @@
-export type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
+type InTurn = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 /** Runs jobs one after another. A job that fails does not stop those behind it. */
 export const createInTurn = (): InTurn => {

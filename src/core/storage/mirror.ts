@@ -1,5 +1,5 @@
 import type { KeyValueStore } from './keyValueStore';
-import { salvage, seal, unseal } from './sealedText';
+import { isOfLaterVersion, salvage, seal, unseal } from './sealedText';
 
 // Every value is kept twice, so damage to one copy loses nothing.
 const SPARE = 'spare/';
@@ -30,21 +30,23 @@ export const writeMirrored = (
     return storage.setMany(entries);
 };
 
-export interface Reading<Item> {
+/** Picks, from whatever could be salvaged, the items that are fit to use. */
+type Sift<Item> = (salvaged: unknown[]) => Item[];
+
+interface Reading<Item> {
     items: Item[];
     /** Both copies were damaged, so `items` is only what could be salvaged. */
     incomplete: boolean;
 }
 
-const recover = async <Item>(
-    storage: KeyValueStore,
-    name: string,
-    isItem: (value: unknown) => value is Item,
-): Promise<Reading<Item>> => {
+const recover = async <Item>(storage: KeyValueStore, name: string, sift: Sift<Item>): Promise<Reading<Item>> => {
     const copies = await storage.getMany([name, SPARE + name]);
     const spare = unseal(copies[SPARE + name]) as Item[] | null;
     const damaged = (spare ? [copies[name]] : Object.values(copies)).filter(text => typeof text === 'string');
-    const items = spare ?? salvage(damaged).filter(isItem);
+    if (!spare && damaged.some(isOfLaterVersion)) {
+        throw new Error(`${name} was stored by a later version of the app.`);
+    }
+    const items = spare ?? sift(salvage(damaged));
     if (spare || damaged.length > 0) {
         try {
             const kept = (await storage.getAllKeys()).filter(key => isDamagedCopy(key) && nameOf(key) === name).length;
@@ -63,13 +65,13 @@ const recover = async <Item>(
 export const readMirrored = async <Item>(
     storage: KeyValueStore,
     names: string[],
-    isItem: (value: unknown) => value is Item,
+    sift: Sift<Item>,
 ): Promise<Map<string, Reading<Item>>> => {
     const texts = await storage.getMany(names);
     const readings = new Map<string, Reading<Item>>();
     for (const name of names) {
         const items = unseal(texts[name]) as Item[] | null;
-        readings.set(name, items ? { items, incomplete: false } : await recover(storage, name, isItem));
+        readings.set(name, items ? { items, incomplete: false } : await recover(storage, name, sift));
     }
     return readings;
 };

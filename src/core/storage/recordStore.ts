@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { isHistory, mergeRecord } from '../records/merge';
+import { mergeRecord } from '../records/merge';
 import { syncedRecordSchema } from '../records/schemas';
 import type { RecordOf, RecordType, SyncedRecord } from '../records/types';
+import { isDeletion } from '../sync/travel';
 import { CHUNK_PREFIX, ChunkSet, typeOfChunk, type Entry } from './chunkSet';
 import { createInTurn } from './inTurn';
 import type { KeyValueStore } from './keyValueStore';
@@ -30,7 +31,18 @@ export interface RecordStore {
 }
 
 const entrySchema = z.object({ record: syncedRecordSchema, pending: z.boolean() });
-const isEntry = (value: unknown): value is Entry => entrySchema.safeParse(value).success;
+
+/** The two copies of a chunk may hold two versions of one record. */
+const soundEntries = (salvaged: unknown[]): Entry[] => {
+    const byId = new Map<string, Entry>();
+    for (const entry of salvaged.flatMap(value => entrySchema.safeParse(value).data ?? [])) {
+        const other = byId.get(entry.record.id)?.record;
+        if (mergeRecord(other, entry.record) !== other) {
+            byId.set(entry.record.id, entry);
+        }
+    }
+    return [...byId.values()];
+};
 
 /** One storage area takes one writer: a second store on the same area would overwrite the first one's chunks. */
 export const openRecordStore = async (storage: KeyValueStore): Promise<RecordStore> => {
@@ -48,11 +60,11 @@ export const openRecordStore = async (storage: KeyValueStore): Promise<RecordSto
         listeners.forEach(listener => listener(changed));
     };
 
-    const readings = await readMirrored(storage, namesIn(await ownKeys()).sort(), isEntry);
+    const readings = await readMirrored(storage, namesIn(await ownKeys()).sort(), soundEntries);
     readings.forEach(({ items }, name) => setOf(typeOfChunk(name)).place(name, items));
     let damagedCopies = (await ownKeys()).filter(isDamagedCopy).length;
 
-    // A damaged copy may still hold the site or note being erased. Its key stays, so the count of them never falls.
+    // A damaged copy may still hold the site, note or reason being erased. Its key stays, so the count of them never falls.
     const blankDamagedCopies = async (type: RecordType) => {
         const keys = keysUnder(await storage.getAllKeys(), CHUNK_PREFIX + type).filter(isDamagedCopy);
         await storage.setMany(Object.fromEntries(keys.map(key => [key, ''])));
@@ -64,9 +76,7 @@ export const openRecordStore = async (storage: KeyValueStore): Promise<RecordSto
             const types = [...new Set(entries.map(entry => entry.record.type))];
             const chunks = types.flatMap(type => setOf(type).plan(entries.filter(entry => entry.record.type === type)));
             if (damagedCopies > 0) {
-                const erasing = entries
-                    .map(entry => entry.record)
-                    .filter(record => isHistory(record) && record.deleted);
+                const erasing = entries.map(entry => entry.record).filter(isDeletion);
                 await Promise.all([...new Set(erasing.map(record => record.type))].map(blankDamagedCopies));
             }
             if (chunks.length > 0) {

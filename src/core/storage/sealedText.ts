@@ -1,4 +1,4 @@
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 // The stored form is a header line, "<version> <checksum>", and a JSON array with one item a line.
 // One parse reads an intact value, and the whole lines of a damaged one can still be saved.
@@ -16,15 +16,19 @@ export const seal = (items: readonly unknown[]): string => {
     return `${STORAGE_VERSION} ${checksum(body)}\n${body}`;
 };
 
-/** Null when the text is missing or is not what was written. */
-export const unseal = (text: string | null | undefined): unknown[] | null => {
-    if (typeof text !== 'string') {
-        return null;
-    }
-    const headerEnd = text.indexOf('\n');
-    const body = text.slice(headerEnd + 1);
-    return text.slice(0, headerEnd) === `${STORAGE_VERSION} ${checksum(body)}` ? (JSON.parse(body) as unknown[]) : null;
+/** The version that wrote the text, and its body. Null when it is missing or is not what was written. */
+const intact = (text: string | null | undefined): { version: number; body: string } | null => {
+    const [header, version, sum] = /^(\d+) (\w+)\n/.exec(text ?? '') ?? [];
+    const body = text?.slice(header?.length) ?? '';
+    return sum === checksum(body) ? { version: Number(version), body } : null;
 };
+
+export const unseal = (text: string | null | undefined): unknown[] | null => {
+    const found = intact(text);
+    return found?.version === STORAGE_VERSION ? (JSON.parse(found.body) as unknown[]) : null;
+};
+
+export const isOfLaterVersion = (text: string): boolean => (intact(text)?.version ?? 0) > STORAGE_VERSION;
 
 /** The distinct lines of these copies that still parse. */
 export const salvage = (copies: readonly string[]): unknown[] =>
