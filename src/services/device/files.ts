@@ -5,6 +5,11 @@ import type { FileService, PickedFile } from '../../types/device';
 
 const { fs } = BlobUtil;
 
+const EXPORTS = `${fs.dirs.CacheDir}/exports`;
+
+// An export that was on offer when the app was killed would outlast a deletion or a sign-out.
+fs.unlink(EXPORTS).catch(() => undefined);
+
 const orIfCancelled =
     <Result>(result: Result) =>
     (error: unknown): Result => {
@@ -47,7 +52,7 @@ const pickText = async (maxBytes: number): Promise<PickedFile> => {
 
 export const files: FileService = {
     saveJson: async (name, text) => {
-        const path = `${fs.dirs.CacheDir}/${name}`;
+        const path = `${EXPORTS}/${name}`;
         await fs.writeFile(path, text, 'utf8');
         return offer(encodeURI(`file://${path}`), name)
             .catch(orIfCancelled(false))
