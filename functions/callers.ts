@@ -1,8 +1,8 @@
 import type { Auth } from 'firebase-admin/auth';
 import { SECOND } from '../src/core/days/units';
 import { ServerError } from '../src/core/sync/failures';
+import { isLinkId } from '../src/core/sync/protocol';
 import { deleteAuthUsers, isMissingUser } from './authUsers';
-import { isLinkId } from './decisions/account';
 import { claimsOf } from './jwt';
 
 export interface Caller {

@@ -3,6 +3,7 @@ import { localPurchase, localReceipt } from '../../dev/localReceipt';
 import { verifyPurchase } from '../../functions/handlers/purchases';
 import { pullChanges } from '../../functions/handlers/sync';
 import { DAY, HOUR } from '../../src/core/days/units';
+import { ServerError } from '../../src/core/sync/failures';
 import { grantPro, signedInAccount } from '../support/accounts';
 import { auth, db, outcomeOf } from '../support/firestore';
 import { startAppStore, startPlayStore } from '../support/storeMocks';
@@ -93,6 +94,22 @@ describe('with the real verifiers', () => {
         expect(await user.pullAt(day(31))).toMatchObject({ pro: true });
         apple.faults = {};
         expect(await user.pullAt(day(31) + HOUR)).toMatchObject({ pro: false });
+    });
+
+    test('a check that fails slowly does not undo a renewal that was verified meanwhile', async () => {
+        await buyFromApple({ status: 2, expiresDate: day(-1) });
+        jest.spyOn(apple, 'verify').mockImplementationOnce(async () => {
+            await buyFromApple();
+            throw new ServerError('store-unavailable');
+        });
+        expect(await user.pullAt(START + HOUR)).toMatchObject({ pro: true });
+    });
+
+    test("a subscription's end is found although the customer had another that ended later", async () => {
+        await buyFromApple();
+        const other = { originalTransactionId: `${token}1`, status: 2, expiresDate: day(40) };
+        apple.production.set(token, { status: 2, expiresDate: day(30), others: [other] });
+        expect(await user.pullAt(day(50))).toMatchObject({ pro: false });
     });
 
     test("grace ends after 16 days though Google's goes on, and a late payment brings Pro back", async () => {

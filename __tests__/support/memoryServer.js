@@ -12,7 +12,7 @@ const overTheWire = value => JSON.parse(JSON.stringify(value));
 
 /** One account with Pro, run by the server's own decisions over a Map in place of Firestore. */
 export const memoryServer = ({ pageSize } = {}) => {
-    const stored = new Map();
+    let stored = new Map();
     const records = () => [...stored.values()].map(({ record }) => record);
 
     const change = decide => {
@@ -35,6 +35,14 @@ export const memoryServer = ({ pageSize } = {}) => {
         records,
         setPro: on => {
             backend.account = { ...backend.account, entitlement: on ? ACTIVE : EXPIRED };
+        },
+        /** Gives the function that restores the backup. */
+        backUp: () => {
+            const [account, entries] = [backend.account, [...stored]];
+            return () => {
+                backend.account = account;
+                stored = new Map(entries);
+            };
         },
         link: linkId => change(ledger => addLink(ledger, linkId, 'Chrome', backend.now)),
         serverFor: linkId => ({

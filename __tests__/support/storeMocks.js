@@ -45,14 +45,15 @@ export const startAppStore = async () => {
                 store.faults[environment] ?? [404, { errorCode: 4040010, errorMessage: 'Transaction id not found.' }]
             );
         }
-        const { status = 1, originalTransactionId = transactionId, autoRenewStatus = 1, bundleId, ...dates } = sold;
-        const latest = {
+        const latestOf = ({ status = 1, originalTransactionId = transactionId, autoRenewStatus = 1, ...dates }) => ({
             status,
             originalTransactionId,
             signedTransactionInfo: jws({ transactionId, originalTransactionId, productId: 'monthly', ...dates }),
             signedRenewalInfo: jws({ originalTransactionId, autoRenewStatus }),
-        };
-        const data = [{ subscriptionGroupIdentifier: '1', lastTransactions: [latest] }];
+        });
+        // Apple answers with all of the customer's subscriptions, whichever one is asked about.
+        const { bundleId, others = [], ...asked } = sold;
+        const data = [{ subscriptionGroupIdentifier: '1', lastTransactions: [asked, ...others].map(latestOf) }];
         return [200, { bundleId: bundleId ?? expected.bid, data }];
     });
 

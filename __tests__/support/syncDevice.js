@@ -1,10 +1,8 @@
 import { memoryStorage } from '../../dev/memoryStorage';
-import { syncedRecordSchema } from '../../src/core/records/schemas';
+import { RECORD_TYPES } from '../../src/core/records/schemas';
 import { recordKey } from '../../src/core/records/merge';
 import { openRecordStore } from '../../src/core/storage/recordStore';
 import { openSyncClient } from '../../src/core/sync/syncClient';
-
-const RECORD_TYPES = syncedRecordSchema.options.map(schema => schema.shape.type.value);
 
 export const byKey = records => Object.fromEntries(records.map(record => [recordKey(record), record]));
 

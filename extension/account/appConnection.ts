@@ -3,10 +3,11 @@ import { instantSchema } from '../../src/core/records/schemas';
 import type { InterruptionEvent, Suggestion } from '../../src/core/records/types';
 import { openDocument } from '../../src/core/storage/document';
 import { createInTurn } from '../../src/core/storage/inTurn';
+import type { QueueItem } from '../../src/types/protection';
 import { browserStorage } from '../background/browserStorage';
 import type { BackgroundState } from '../background/state';
 import { readAccess } from './access';
-import { askApp, ITEMS_PER_MESSAGE, queueItem, type QueueItem } from './appMessages';
+import { askApp, ITEMS_PER_MESSAGE, queueItem } from './appMessages';
 import type { Connection } from './connection';
 
 type Outgoing = InterruptionEvent | Suggestion;

@@ -1,4 +1,6 @@
+import { APP_ID } from '../../src/core/appId';
 import type { QueueEntry } from '../../src/core/native/queue';
+import type { QueueItem } from '../../src/types/protection';
 
 // What Safari on iOS and the app's Swift handler say to each other. docs/linked-browsers.md says when.
 
@@ -6,11 +8,6 @@ interface AppMessages {
     snapshot(heartbeat: { siteAccess: boolean; privateWindows: boolean }): { snapshot?: string };
     enqueue(batch: { items: QueueItem[] }): object;
     pass(pass: { id: string; url: string }): { openInApp?: boolean };
-}
-
-export interface QueueItem {
-    id: string;
-    json: string;
 }
 
 /** Only `storage` is worth another try. */
@@ -27,4 +24,4 @@ export const askApp = <Type extends keyof AppMessages>(
     type: Type,
     fields: Parameters<AppMessages[Type]>[0],
 ): Promise<ReturnType<AppMessages[Type]> & { error?: AppError }> =>
-    chrome.runtime.sendNativeMessage('app.ebbline', { version: 1, type, ...fields });
+    chrome.runtime.sendNativeMessage(APP_ID, { version: 1, type, ...fields });

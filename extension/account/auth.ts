@@ -1,7 +1,7 @@
 import type { FirebaseOptions } from 'firebase/app';
-import * as z from 'zod';
-import { MINUTE, SECOND } from '../../src/core/days/units';
-import { ServerError } from '../../src/core/sync/failures';
+import { MINUTE } from '../../src/core/days/units';
+import { failedWith, ServerError } from '../../src/core/sync/failures';
+import { renewTokens } from '../../src/services/renewTokens';
 
 export interface AuthService {
     /** Resolves with a refresh token. */
@@ -16,26 +16,15 @@ export const firebaseAuth: AuthService = {
 };
 
 const RENEW_EARLY = 5 * MINUTE;
-const REFUSED_FOR_GOOD = /^(TOKEN_EXPIRED|USER_DISABLED|USER_NOT_FOUND|INVALID_REFRESH_TOKEN)\b/;
 
-/**
- * https://firebase.google.com/docs/reference/rest/auth#section-refresh-token
- * When the SDK restores a session it drops it on any error from the server, and does not say which. An outage would
- * then look like an unlinking, and turn blocking off.
- */
+/** A browser cannot sign in again, so a login that is refused for good ends its link. */
 export const renewIdToken = async (tokenUrl: string, apiKey: string, refreshToken: string) => {
-    const response = await fetch(`${tokenUrl}?key=${apiKey}`, {
-        method: 'POST',
-        body: new URLSearchParams({ grant_type: 'refresh_token', refresh_token: refreshToken }),
-        credentials: 'omit',
+    const grant = await renewTokens(tokenUrl, apiKey, refreshToken).catch(error => {
+        const isFinal = failedWith(error, 'unauthenticated') || failedWith(error, 'account-deleted');
+        throw isFinal ? new ServerError('link-revoked') : error;
     });
-    const body = (await response.json()) as { error?: { message?: string } };
-    if (!response.ok) {
-        throw new ServerError(REFUSED_FOR_GOOD.test(body.error?.message ?? '') ? 'link-revoked' : 'server-error');
-    }
-    const grant = z.object({ id_token: z.string(), refresh_token: z.string(), expires_in: z.string() }).parse(body);
     return {
-        refreshToken: grant.refresh_token,
-        idToken: { value: grant.id_token, renewAt: Date.now() + Number(grant.expires_in) * SECOND - RENEW_EARLY },
+        refreshToken: grant.refreshToken,
+        idToken: { value: grant.idToken, renewAt: Date.now() + grant.lifetime - RENEW_EARLY },
     };
 };

@@ -1,14 +1,12 @@
 import { cleanDomain } from '../../src/core/domains/clean';
 import { registrableDomain } from '../../src/core/domains/registrable';
 import type { Verdict } from '../../src/core/matching/matcher';
-import { NEVER_EDITED } from '../../src/core/records/defaults';
-import { edited } from '../../src/core/records/merge';
-import type { BlockRule } from '../../src/core/records/types';
+import { applyChanges, ruleChange } from '../../src/core/protection/changes';
 import { LIMITS } from '../../src/core/records/vocabulary';
 import type { RecordStore } from '../../src/core/storage/recordStore';
 import type { Policy } from '../background/policy';
 
-export type SiteObstacle = 'noSite' | 'unnamed' | 'allowed' | 'needsPro' | 'blocked' | 'inApp' | 'listFull';
+type SiteObstacle = 'noSite' | 'unnamed' | 'allowed' | 'needsPro' | 'blocked' | 'inApp' | 'listFull';
 
 export type SiteOffer = { kind: 'blockable'; site: string; subdomain?: string } | { kind: SiteObstacle };
 
@@ -33,16 +31,5 @@ export const offerFor = ({ host, domain, cause, blocked }: Verdict, policy: Poli
     return kind || !site ? { kind: kind ?? 'unnamed' } : { kind: 'blockable', site, subdomain };
 };
 
-export const saveBlockRule = (records: RecordStore, domain: string, now: number): Promise<void> => {
-    const updatedAt = records.get('rule', domain)?.updatedAt ?? NEVER_EDITED;
-    const rule: BlockRule = {
-        type: 'rule',
-        id: domain,
-        domain,
-        kind: 'block',
-        createdAt: now,
-        deleted: false,
-        updatedAt,
-    };
-    return records.save([edited(rule, {}, now)]);
-};
+export const saveBlockRule = (records: RecordStore, domain: string, now: number): Promise<void> =>
+    records.save(applyChanges([ruleChange(domain, 'block')], records.get, now));

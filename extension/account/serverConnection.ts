@@ -1,4 +1,5 @@
 import { SECOND } from '../../src/core/days/units';
+import { RECORD_TYPES } from '../../src/core/records/schemas';
 import { createInTurn } from '../../src/core/storage/inTurn';
 import { failedWith } from '../../src/core/sync/failures';
 import { readLinkCode } from '../../src/core/sync/linkCode';
@@ -77,8 +78,11 @@ export const openServerConnection = async (options: ServerConnectionOptions): Pr
             const { deviceId, customToken } = await redeemCode(server, { code, label });
             const refreshToken = await auth.signIn(firebase.app, customToken);
             const kept = keepOwnEvents ? ownEvents() : [];
-            await records.clear();
-            await records.save(kept);
+            // Events that are all the browser holds stay where they are, so a kill or a full disk cannot lose them.
+            if (RECORD_TYPES.flatMap(type => records.all(type)).length > kept.length) {
+                await records.clear();
+                await records.save(kept);
+            }
             await linkState.update(() => ({ stage: 'linked', deviceId, refreshToken, idToken: null }));
             await forgetCode();
         }

@@ -26,13 +26,5 @@ export const startSync = async (state: BackgroundState, server: Server, deviceId
             return { extensionEnabled: sites, coversPrivateWindows: privateWindows };
         },
     });
-    const scheduler = startSyncScheduler({
-        client,
-        random: Math.random,
-        startTimer: (job, delay) => {
-            const timer = setTimeout(job, delay);
-            return () => clearTimeout(timer);
-        },
-    });
-    return { client, scheduler };
+    return { client, scheduler: startSyncScheduler({ client, timers: globalThis, random: Math.random }) };
 };

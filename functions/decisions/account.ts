@@ -1,11 +1,6 @@
 import { NO_ENTITLEMENT } from '../../src/core/entitlement';
 import type { Entitlement, Profile, SyncedRecord } from '../../src/core/records/types';
 
-/** A linked browser's Firebase id, which is also its device id, starts with this. Firebase's own ids hold no dash. */
-export const LINK_PREFIX = 'link-';
-
-export const isLinkId = (id: string): boolean => id.startsWith(LINK_PREFIX);
-
 export interface Account {
     profile: Profile | null;
     entitlement: Entitlement;

@@ -1,8 +1,8 @@
 import { edited, mergeRecord } from '../../src/core/records/merge';
 import type { Device } from '../../src/core/records/types';
 import { ServerError } from '../../src/core/sync/failures';
-import { SYNC_LIMITS, type Heartbeat } from '../../src/core/sync/protocol';
-import { isLinkId, type Account } from './account';
+import { isLinkId, SYNC_LIMITS, type Heartbeat } from '../../src/core/sync/protocol';
+import type { Account } from './account';
 import type { Ledger } from './ledger';
 import { storable } from './storable';
 

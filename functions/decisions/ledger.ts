@@ -2,9 +2,9 @@ import { recordKey, sameRecord } from '../../src/core/records/merge';
 import type { SyncedRecord } from '../../src/core/records/types';
 import { LIMITS } from '../../src/core/records/vocabulary';
 import type { RecordRefusal } from '../../src/core/sync/failures';
-import { SYNC_LIMITS } from '../../src/core/sync/protocol';
+import { isLinkId, SYNC_LIMITS } from '../../src/core/sync/protocol';
 import { isDeletion } from '../../src/core/sync/travel';
-import { isLinkId, type Account, type Revised } from './account';
+import type { Account, Revised } from './account';
 
 const isKept = (record?: SyncedRecord) => record !== undefined && record.type !== 'device' && !isDeletion(record);
 const isLiveRule = (record?: SyncedRecord) => record?.type === 'rule' && !record.deleted;

@@ -27,26 +27,42 @@ const requireUnclaimed = async ({ db, caller }: Context, transaction: Transactio
     locks.forEach(lock => transaction.set(lock, { turn: randomUUID() }));
 };
 
-/** Binds the purchase to the caller's account, unless another holds it or the one that it replaces. */
-const keepPurchase = (context: Context, told: Purchase): Promise<Account> =>
+/** Stores the purchase that `decide` makes of the one held under this key, and the account's standing with it. */
+const changePurchase = (
+    context: Context,
+    key: string,
+    decide: (held: Purchase | undefined, transaction: Transaction) => Purchase | Promise<Purchase>,
+): Promise<Account> =>
     changeAccount(context, [], async (ledger, transaction) => {
         const { caller, now } = context;
         // Purchases change only together with the user's document, which this transaction has locked.
         const own = await readPurchases(context);
-        const held = own.find(({ key }) => key === told.key);
-        if (told.claims.some(claim => !held?.claims.includes(claim))) {
-            await requireUnclaimed(context, transaction, told.claims);
-        }
-        const purchase = held ? updatedPurchase(held, told) : told;
-        transaction.set(purchasesOf(context).doc(purchase.key), { ...purchase, userId: caller.userId });
+        const held = own.find(other => other.key === key);
+        const purchase = await decide(held, transaction);
+        transaction.set(purchasesOf(context).doc(key), { ...purchase, userId: caller.userId });
         ledger.account = { ...ledger.account, ...standingOf([purchase, ...own.filter(other => other !== held)], now) };
         return ledger.account;
     });
 
-const askStore = async (context: Context, receipt: Receipt): Promise<Account> => {
+/** Binds the purchase to the caller's account, unless another holds it or the one that it replaces. */
+const keepPurchase = (context: Context, told: Purchase): Promise<Account> =>
+    changePurchase(context, told.key, async (held, transaction) => {
+        if (told.claims.some(claim => !held?.claims.includes(claim))) {
+            await requireUnclaimed(context, transaction, told.claims);
+        }
+        return held ? updatedPurchase(held, told) : told;
+    });
+
+/** Leaves the entitlement alone, since another call may have had a newer answer meanwhile. */
+const askAgainSoon = (context: Context, purchase: Purchase): Promise<Account> =>
+    changePurchase(context, purchase.key, (held = purchase) => ({ ...held, recheckAt: context.now + SOONEST_RECHECK }));
+
+/** With a `key`, only an answer about that very subscription counts. */
+const askStore = async (context: Context, receipt: Receipt, key?: string): Promise<Account> => {
     const { verifiers, now } = context;
-    const { id, replaces, entitlement, acknowledge } = await verifiers[receipt.store](receipt.token, now);
     const keyOf = (subscriptionId: string) => digest(`${receipt.store}:${subscriptionId}`);
+    const isWanted = (subscriptionId: string) => key === undefined || keyOf(subscriptionId) === key;
+    const { id, replaces, entitlement, acknowledge } = await verifiers[receipt.store](receipt.token, now, isWanted);
     const claims = (replaces ? [id, replaces] : [id]).map(keyOf);
     const purchase = { key: keyOf(id), claims, receipt, entitlement, recheckAt: nextCheck(entitlement, now) };
     const account = await keepPurchase(context, purchase);
@@ -55,15 +71,15 @@ const askStore = async (context: Context, receipt: Receipt): Promise<Account> =>
         return account;
     } catch {
         // The user has paid, so Pro stays on. Google waits three days for the acknowledgement.
-        return keepPurchase(context, { ...purchase, recheckAt: now + SOONEST_RECHECK });
+        return askAgainSoon(context, purchase);
     }
 };
 
 const recheck = (context: Context, purchase: Purchase): Promise<Account> =>
-    askStore(context, purchase.receipt).catch(error => {
+    askStore(context, purchase.receipt, purchase.key).catch(error => {
         if (!failedWith(error, 'purchase-invalid')) {
             // A store that cannot answer takes nothing away.
-            return keepPurchase(context, { ...purchase, recheckAt: context.now + SOONEST_RECHECK });
+            return askAgainSoon(context, purchase);
         }
         const entitlement = { ...purchase.entitlement, proStatus: 'expired', willRenew: false } as const;
         return keepPurchase(context, { ...purchase, entitlement, recheckAt: nextCheck(entitlement, context.now) });

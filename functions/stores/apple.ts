@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import { APP_ID } from '../../src/core/appId';
 import type { ProStatus } from '../../src/core/records/vocabulary';
 import { ServerError } from '../../src/core/sync/failures';
 import { longestFirst } from '../decisions/subscription';
 import { claimsOf, signJwt } from '../jwt';
-import { APP_ID, bearer, callStore, lifetimeClaims, orUnavailable, successful } from './storeApi';
+import { bearer, callStore, lifetimeClaims, orUnavailable, successful } from './storeApi';
 import type { Subscription, Verifier } from './verifier';
 
 // https://developer.apple.com/documentation/appstoreserverapi/get-all-subscription-statuses
@@ -70,12 +71,13 @@ export const createAppleVerifier = (readCredentials: () => unknown, api: typeof 
         return sandbox;
     };
 
-    return orUnavailable('the App Store', async (transactionId, now) => {
+    return orUnavailable('the App Store', async (transactionId, now, isWanted = () => true) => {
         if (!/^\d{1,32}$/.test(transactionId)) {
             throw new ServerError('purchase-invalid');
         }
         const { data } = statusesSchema.parse(await successful(await fetchStatuses(transactionId, now)).json());
-        const [best] = longestFirst(data.flatMap(group => group.lastTransactions).map(subscriptionFrom), now);
+        const subscriptions = data.flatMap(group => group.lastTransactions).map(subscriptionFrom);
+        const best = longestFirst(subscriptions, now).find(({ id }) => isWanted(id));
         if (!best) {
             throw new ServerError('purchase-invalid');
         }

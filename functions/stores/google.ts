@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { APP_ID } from '../../src/core/appId';
 import type { ProStatus } from '../../src/core/records/vocabulary';
 import { ServerError } from '../../src/core/sync/failures';
 import { signJwt } from '../jwt';
-import { APP_ID, bearer, callStore, lifetimeClaims, orUnavailable, successful } from './storeApi';
+import { bearer, callStore, lifetimeClaims, orUnavailable, successful } from './storeApi';
 import type { Verifier } from './verifier';
 
 // https://developers.google.com/android-publisher/api-ref/rest/v3/purchases.subscriptionsv2

@@ -3,8 +3,6 @@ import { SECOND } from '../../src/core/days/units';
 import { ServerError } from '../../src/core/sync/failures';
 import type { Verifier } from './verifier';
 
-export const APP_ID = 'app.ebbline';
-
 export const callStore = (url: string, request: RequestInit): Promise<Response> =>
     fetch(url, { ...request, redirect: 'error', signal: AbortSignal.timeout(10 * SECOND) });
 
@@ -25,8 +23,8 @@ export const successful = (response: Response): Response => {
 /** Anything but a store's clear answer, missing credentials included, is logged and becomes `store-unavailable`. */
 export const orUnavailable =
     (store: string, verify: Verifier): Verifier =>
-    (token, now) =>
-        verify(token, now).catch((cause: Error) => {
+    (...question) =>
+        verify(...question).catch((cause: Error) => {
             if (cause instanceof ServerError) {
                 throw cause;
             }

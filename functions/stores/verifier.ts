@@ -11,7 +11,10 @@ export interface Subscription {
     acknowledge?(): Promise<void>;
 }
 
-/** Asks a store about a token. Rejects with `purchase-invalid`, `purchase-pending` or `store-unavailable`. */
-export type Verifier = (token: string, now: number) => Promise<Subscription>;
+/**
+ * Asks a store about a token. Rejects with `purchase-invalid`, `purchase-pending` or `store-unavailable`. Apple answers
+ * with all of a customer's subscriptions, of which the longest-running one that `isWanted` is taken.
+ */
+export type Verifier = (token: string, now: number, isWanted?: (id: string) => boolean) => Promise<Subscription>;
 
 export type Verifiers = Record<Receipt['store'], Verifier>;

@@ -7,7 +7,7 @@ import { PUBLIC_FOLDER, writeWhole } from './folders';
 import { hostPatterns, nameHints } from './hostPatterns';
 import { readSources, type Skipped, type Sources } from './sources';
 
-export interface CompileOptions {
+interface CompileOptions {
     /** Further lists of sites to block, in any form that `parseListText` reads. */
     extraFiles?: readonly string[];
     /** Where `blocklist:update` keeps the public lists. */

@@ -2,7 +2,7 @@ import { hostOfUrl } from '../../src/core/domains/host';
 import { registrableDomain } from '../../src/core/domains/registrable';
 
 /** A site that people visit, with the size of the smallest top list that it is in: 1000, 5000, 10000 and so on. */
-export interface Visited {
+interface Visited {
     host: string;
     rank: number;
 }

@@ -1,4 +1,4 @@
-import { asciiHost } from '../../src/core/domains/host';
+import { asciiHost, NON_ASCII } from '../../src/core/domains/host';
 import type { NameCause } from '../../src/core/matching/nameReader';
 
 const STARTS = ['.', '_', ''] as const;
@@ -20,7 +20,6 @@ const RULE = /(?:\{[^{}]*\}\??|[^\s{}])+|[{}]/g;
 const PART = /\{([^}]*)\}(\?)?|[^{]+/g;
 const CHOICE = /^[a-z0-9._~-]*$/;
 const WHOLE_LABEL = /^\.[^._~]+\.$/;
-const NON_ASCII = /[\u0080-\uffff]/;
 
 const SYMBOLS: Record<string, string> = {
     '.': '\\.',

@@ -10,13 +10,10 @@ import { MINUTE, SECOND } from '../../src/core/days/units';
 import { bundleFunctions, writeIfChanged } from '../functions/bundle';
 import { fromRoot } from '../paths';
 
-export interface Emulators {
+interface Emulators {
     /** Leaves alone a set that was already running. */
     stop(): Promise<void>;
 }
-
-/** Its message is one line that names what to install. */
-export class MissingPrerequisite extends Error {}
 
 // The CLI writes its logs where it runs, so it gets a project folder of its own, with the dev functions in it.
 const FOLDER = fromRoot('dist/emulators');
@@ -44,11 +41,11 @@ const areRunning = async () =>
 const findCli = (): string => {
     const cli = which.sync('firebase', { nothrow: true });
     if (!cli) {
-        throw new MissingPrerequisite('The Firebase CLI is not on PATH. Install it: npm install -g firebase-tools');
+        throw new Error('The Firebase CLI is not on PATH. Install it: npm install -g firebase-tools');
     }
     // macOS has a `java` that only says that Java is missing, so finding one is not enough.
     if (spawnSync('java', ['-version']).status !== 0) {
-        throw new MissingPrerequisite('Java is not on PATH. The Firestore emulator needs a JDK.');
+        throw new Error('Java is not on PATH. The Firestore emulator needs a JDK.');
     }
     return cli;
 };

@@ -3,7 +3,7 @@ import { DEFAULT_STYLES } from './records/defaults';
 import type { Entitlement, StyleSetting } from './records/types';
 import type { ProStatus } from './records/vocabulary';
 
-export const GRACE_DAYS = 16;
+const GRACE_DAYS = 16;
 
 export const NO_ENTITLEMENT: Entitlement = { proStatus: 'none', proExpiresAt: null, willRenew: false };
 

@@ -3,7 +3,7 @@ import { SECOND } from '../core/days/units';
 import { CALL_REFUSALS, failedWith, ServerError, type Failure } from '../core/sync/failures';
 import { CALLS, PROTOCOL_VERSION, type CallName, type Server } from '../core/sync/protocol';
 
-export interface FunctionsClientOptions {
+interface FunctionsClientOptions {
     functionsUrl: string;
     /**
      * The Firebase ID token, or null when signed out. A `ServerError` that it throws is passed on, which is how a

@@ -5,7 +5,7 @@ import type { StoreContext } from './types';
 
 type Job = (dispatch: Dispatch, getState: unknown, context: StoreContext) => Promise<void>;
 
-export interface StoredSlice<State> {
+interface StoredSlice<State> {
     reducer: Reducer<State>;
     load: Job;
     /** Changes the state only once the change is durable, and rejects if it cannot be stored. */

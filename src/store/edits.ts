@@ -12,6 +12,7 @@ import type {
 } from '../core/records/types';
 import type { Slot } from '../core/records/vocabulary';
 import { selectChosenStyle, selectPreferences, selectProfile, selectReason } from './selectors';
+import { flashed } from './sessionSlice';
 import type { AppThunk, RootState } from './types';
 
 // The record is read inside the store's turn, so two quick edits build on each other.
@@ -28,9 +29,12 @@ export const changeReason = (changes: Partial<Reason>) => change(selectReason, c
 export const changeStyle = (slot: Slot, changes: Partial<Tuning>) =>
     change((state: RootState) => selectChosenStyle(state, slot), changes);
 
-export const ensureProfile: AppThunk = async (_dispatch, getState, { records }) => {
+/** Never rejects: on a full disk the app carries on with an unsaved profile. */
+export const ensureProfile: AppThunk = async (dispatch, getState, { records, i18n }) => {
     if (!records.get('profile', 'profile')) {
-        await records.save([defaultProfile(Date.now(), getState().session.deviceTimeZone)]);
+        await records
+            .save([defaultProfile(Date.now(), getState().session.deviceTimeZone)])
+            .catch(() => dispatch(flashed({ text: i18n.t('saveFailed'), tone: 'problem' })));
     }
 };
 

@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { i18n as I18n } from 'i18next';
+import { RECORD_TYPES } from '../core/records/schemas';
 import type { RecordType } from '../core/records/types';
 import { openRecordStore } from '../core/storage/recordStore';
 import type { Services } from '../types/services';
@@ -8,7 +9,7 @@ import { ensureProfile } from './edits';
 import { startMilestoneNotifications } from './milestoneNotifications';
 import { abandonKilledPlays } from './plays';
 import { startProtection } from './protection/start';
-import { RECORD_TYPES, recordsChanged } from './recordsSlice';
+import { recordsChanged } from './recordsSlice';
 import { rootReducer, storedSlices } from './rootReducer';
 import { cameToForeground, flashed } from './sessionSlice';
 import type { StoreContext } from './types';
@@ -37,11 +38,7 @@ const loadStore = async (services: Services, i18n: I18n): Promise<AppStore> => {
     records.subscribe(mirror);
     await Promise.all(storedSlices.map(slice => dispatch(slice.load)));
 
-    try {
-        await dispatch(ensureProfile);
-    } catch {
-        dispatch(flashed({ text: i18n.t('saveFailed'), tone: 'problem' }));
-    }
+    await dispatch(ensureProfile);
     if (records.openedIncomplete) {
         dispatch(flashed({ text: i18n.t('storageDamaged'), tone: 'problem' }));
     }

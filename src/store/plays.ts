@@ -24,7 +24,7 @@ const note =
 export const beginPlay = (play: BegunPlay) => note(state => ({ ...state, begun: [...state.begun, play] }));
 
 export const noteItemShown = (itemId: string) =>
-    note(state => ({ ...state, rotation: [...markShown(state.rotation, itemId)] }));
+    note(state => ({ ...state, rotation: markShown(state.rotation, itemId) }));
 
 /** The first outcome to be stored stands, because an event never changes. */
 export const endPlay =

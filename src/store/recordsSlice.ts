@@ -1,7 +1,7 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 import type { RecordOf, RecordType } from '../core/records/types';
 
-export type RecordsState = { readonly [Type in RecordType]: readonly RecordOf<Type>[] };
+type RecordsState = { readonly [Type in RecordType]: readonly RecordOf<Type>[] };
 
 const empty: RecordsState = {
     profile: [],
@@ -14,8 +14,6 @@ const empty: RecordsState = {
     slip: [],
     device: [],
 };
-
-export const RECORD_TYPES = Object.keys(empty) as RecordType[];
 
 export const recordsChanged = createAction<Partial<RecordsState>>('records/changed');
 

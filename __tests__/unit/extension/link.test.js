@@ -6,7 +6,7 @@ import { startBackground } from '../../../extension/background/startBackground';
 import { safariEngine } from '../../../extension/engines/safariEngine';
 import { openRecordStore } from '../../../src/core/storage/recordStore';
 import storedLink from '../../fixtures/formats/browser-link-v1.json';
-import { aRule } from '../../support/records';
+import { anEvent, aRule } from '../../support/records';
 import { installSafari } from '../../support/safariStandIn';
 
 // Safari on macOS, which links as the other desktop browsers do.
@@ -39,6 +39,18 @@ test('an unlinking that was cut short is finished at the next start', async () =
 
     expect(await standingWith(emulatorSettings)).toEqual({ kind: 'unlinked', ending: 'here', ownEvents: 0 });
     expect(JSON.stringify(await safari.chrome.storage.local.get(null))).not.toContain('private.example');
+});
+
+test('events that are to join the account outlast a linking that is cut short', async () => {
+    const background = startBackground(safariEngine, { firebase: emulatorSettings, auth: { signIn: async () => '' } });
+    const { records, installation } = await background.state;
+    const event = anEvent({ deviceId: installation.get().deviceId });
+    await records.save([event]);
+    global.fetch = async () => Response.json({ result: { customToken: 'token', deviceId: 'link-1' } });
+    jest.spyOn(safari.chrome.storage.local, 'set').mockRejectedValue(new Error('Killed'));
+
+    expect(await safari.ask('account', 'link', { code: '7K2M-9QXD-04TB', keepOwnEvents: true })).toBe('failed');
+    expect((await openRecordStore(browserStorage)).all('event')).toEqual([event]);
 });
 
 test.each([

@@ -143,3 +143,10 @@ describe('a batch of records', () => {
         );
     });
 });
+
+test('asking again ends a wait that a fast clock had put far in the future', () => {
+    const phone = phoneWith(2);
+    phone.request(delay(0), NOW + 9000 * HOUR);
+    phone.request(delay(0));
+    expect(phone.pending).toMatchObject([{ dueAt: NOW + 2 * HOUR }]);
+});

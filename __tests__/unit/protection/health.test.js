@@ -53,9 +53,9 @@ test('a device is noted when it changes and hourly, and keeps the name it was gi
         coversPrivateWindows: null,
         ...changes,
     });
-    expect(recordOfSighting(seen({ lastSeenAt: EARLIER + HOUR - 1 }), known, EARLIER)).toBeNull();
-    expect(recordOfSighting(seen({ lastSeenAt: EARLIER + HOUR }), known, EARLIER)).toMatchObject({ label: 'Renamed' });
-    expect(recordOfSighting(seen({ extensionEnabled: true }), known, EARLIER)).toMatchObject({
+    expect(recordOfSighting(seen({ lastSeenAt: EARLIER + HOUR - 1 }), known)).toBeNull();
+    expect(recordOfSighting(seen({ lastSeenAt: EARLIER + HOUR }), known)).toMatchObject({ label: 'Renamed' });
+    expect(recordOfSighting(seen({ extensionEnabled: true }), known)).toMatchObject({
         extensionEnabled: true,
     });
 });

@@ -1,6 +1,8 @@
 import { ServerError } from '../../../src/core/sync/failures';
 import { createFunctionsClient } from '../../../src/services/functionsClient';
 import { startLoopbackServer } from '../../support/loopbackServer';
+import { memoryServer } from '../../support/memoryServer';
+import { aProfile, aSlip } from '../../support/records';
 
 const DONE = [200, { result: {} }];
 const never = () => new Promise(() => {});
@@ -31,6 +33,14 @@ test('a refused token is refreshed once', async () => {
     const server = await clientOf(() => [401, { error: { status: 'UNAUTHENTICATED' } }]);
     await expect(server.deleteAccount({})).rejects.toMatchObject({ reason: 'unauthenticated' });
     expect(host.requests.map(({ headers }) => headers.authorization)).toEqual(['Bearer cached', 'Bearer fresh']);
+});
+
+test('a time zone that is newer than this device does not stop its sync', async () => {
+    const [profile, slip] = [aProfile(), aSlip()];
+    const page = await memoryServer().serverFor(null).pullChanges({ cursor: null });
+    const inZone = timezone => ({ ...page, profile: { ...profile, timezone }, records: [{ ...slip, timezone }] });
+    const server = await clientOf(() => [200, { result: inZone('America/Not_Yet') }]);
+    expect(await server.pullChanges({ cursor: null })).toEqual(inZone('UTC'));
 });
 
 test('redeeming a code sends no token, so a stale one cannot spoil it', async () => {

@@ -20,8 +20,7 @@ beforeEach(async () => {
         return failure ? Promise.reject(new ServerError(failure)) : direct.pullChanges(request);
     };
     device = await openDevice({ server: { ...direct, pullChanges } });
-    const startTimer = (job, delay) => clearTimeout.bind(null, setTimeout(job, delay));
-    scheduler = startSyncScheduler({ client: device.client, startTimer, random: () => 0 });
+    scheduler = startSyncScheduler({ client: device.client, timers: globalThis, random: () => 0 });
 });
 
 afterEach(() => jest.useRealTimers());

@@ -204,6 +204,24 @@ describe('faults', () => {
         expect(pushedBy(restarted)).toEqual([]);
     });
 
+    test('a server restored from a backup gets back what it lost, and revives no deleted slip', async () => {
+        const [old, recent] = [aSlip(), aSlip({ note: null })];
+        const phone = await synced(old);
+        const restore = backend.backUp();
+        await phone.save(recent);
+        await change(phone, old, { deleted: true });
+        await phone.sync();
+        const browser = await open({ linkId: BROWSER });
+        await browser.sync();
+        const confirmed = byKey(backend.records());
+
+        restore();
+        expect(await browser.sync()).toMatchObject({ waiting: 0, refused: [] });
+        expect(await phone.sync()).toMatchObject({ waiting: 0, refused: [] });
+        await browser.sync();
+        [backend, phone, browser].forEach(holder => expect(byKey(holder.records())).toEqual(confirmed));
+    });
+
     test('a kill halfway through saving a deletion leaves no copy of the note', async () => {
         const slip = aSlip();
         const phone = await synced(slip);

@@ -14,7 +14,7 @@ export type DomainProblem =
     | 'public-suffix';
 
 /** `hadPath`: the input named a part of the site, so a rule for `domain` covers more than was written. */
-export type CleanedDomain = { ok: true; domain: string; hadPath: boolean } | { ok: false; problem: DomainProblem };
+type CleanedDomain = { ok: true; domain: string; hadPath: boolean } | { ok: false; problem: DomainProblem };
 
 const LONGEST_DOMAIN = 253;
 const LONGEST_LABEL = 63;

@@ -5,7 +5,7 @@ export const PUNYCODE_MARK = 'xn--';
 const WEB_URL = /^(?:https?|wss?):\/\/(?:[^/\\?#]*@)?([^/\\?#:[]*)/i;
 // Nearly every URL from a browser has this form, and its host needs no cleaning.
 const PLAIN_URL = /^https?:\/\/([a-z0-9.-]*[a-z])\//;
-const NON_ASCII = /[\u0080-\uffff]/;
+export const NON_ASCII = /[\u0080-\uffff]/;
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 /** Drops the soft hyphens, direction marks and zero-width characters that pasted text carries along. */

@@ -22,11 +22,11 @@ export interface ListEntry extends Place {
     hadPath: boolean;
 }
 
-export interface BadEntry extends Place {
+interface BadEntry extends Place {
     problem: ListProblem;
 }
 
-export interface ParsedList {
+interface ParsedList {
     entries: ListEntry[];
     bad: BadEntry[];
 }

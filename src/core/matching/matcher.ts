@@ -1,6 +1,7 @@
 import { asciiHost, hostOfUrl } from '../domains/host';
 import { registrableDomain } from '../domains/registrable';
 import { unwrapTranslator } from '../domains/translator';
+import { STORABLE_DOMAIN } from '../records/vocabulary';
 import type { BuiltInList } from './builtInList';
 import { blocks, type Cause, TEST_HOST } from './causes';
 import { domainSet } from './domainSet';
@@ -28,8 +29,6 @@ export interface Matcher {
 }
 
 export const NO_USER_RULES: UserRules = { block: [], allow: [], categoryOn: true };
-
-const STORABLE_DOMAIN = /^[a-z0-9-]{1,63}(\.[a-z0-9-]{1,63})+$/;
 
 const eventDomain = (host: string): string | null => {
     const domain = registrableDomain(host);

@@ -1,7 +1,7 @@
 import { hostOfUrl } from '../domains/host';
 import { domainSet } from './domainSet';
 
-export interface SearchEngine {
+interface SearchEngine {
     name: string;
     domains: string[];
     /** A results page on one of `domains`. It has no alternation, so that RE2 and WebKit both take it. */

@@ -3,7 +3,7 @@ import { fromWallTime, toWallTime } from '../days/wallClock';
 import type { Run } from './runs';
 import { dayCompletedAt, type Streak } from './streak';
 
-export const MILESTONE_DAYS = [1, 3, 7, 14, 30, 60, 90, 180, 365] as const;
+const MILESTONE_DAYS = [1, 3, 7, 14, 30, 60, 90, 180, 365] as const;
 
 const WAKING_HOURS = { from: 9 * HOUR, until: 21 * HOUR };
 

@@ -77,7 +77,7 @@ export const afterRequest = (
         const key = changeKey(entry.change);
         const before = earlier.get(key);
         const asksNoMore = before && strictness(entry.change.value) >= strictness(before.change.value);
-        next.set(key, asksNoMore ? { ...entry, dueAt: before.dueAt } : entry);
+        next.set(key, asksNoMore ? { ...entry, dueAt: Math.min(before.dueAt, entry.dueAt) } : entry);
     }
     return [...next.values()];
 };

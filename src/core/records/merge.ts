@@ -8,8 +8,7 @@ const canonical = (record: SyncedRecord): string => JSON.stringify(record, Objec
 
 export const sameRecord = (a: SyncedRecord, b: SyncedRecord): boolean => a === b || canonical(a) === canonical(b);
 
-export const isHistory = (record: SyncedRecord): record is HistoryRecord =>
-    record.type === 'event' || record.type === 'slip';
+const isHistory = (record: SyncedRecord): record is HistoryRecord => record.type === 'event' || record.type === 'slip';
 
 /** An edit outranks the version it replaces even when the clock has been moved back. */
 export const edited = <R extends SyncedRecord>(record: R, changes: Partial<R>, now: number): R => ({

@@ -9,6 +9,7 @@ import {
     RULE_KINDS,
     SLOTS,
     SOURCES,
+    STORABLE_DOMAIN,
     STYLES,
     TUNING_RANGES,
     textLength,
@@ -17,10 +18,7 @@ import {
 /** Every time in a record is in milliseconds since the Unix epoch. */
 export const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/);
-export const domainSchema = z
-    .string()
-    .max(253)
-    .regex(/^[a-z0-9-]{1,63}(\.[a-z0-9-]{1,63})+$/);
+export const domainSchema = z.string().max(253).regex(STORABLE_DOMAIN);
 
 const timeZone = z.string().max(64).refine(isTimeZone, 'Unknown time zone');
 const text = (limit: number) => z.string().refine(value => textLength(value) <= limit, `Over ${limit} characters`);
@@ -130,3 +128,5 @@ export const syncedRecordSchema = z.discriminatedUnion('type', [
     slipEventSchema,
     deviceSchema,
 ]);
+
+export const RECORD_TYPES = syncedRecordSchema.options.map(schema => schema.shape.type.value);

@@ -13,8 +13,9 @@ export type Slot = (typeof SLOTS)[number];
 export type Outcome = (typeof OUTCOMES)[number];
 export type Source = (typeof SOURCES)[number];
 export type RuleKind = (typeof RULE_KINDS)[number];
-export type DeviceKind = (typeof DEVICE_KINDS)[number];
 export type ProStatus = (typeof PRO_STATUSES)[number];
+
+export const STORABLE_DOMAIN = /^[a-z0-9-]{1,63}(\.[a-z0-9-]{1,63})+$/;
 
 export const TUNING_RANGES = {
     durationSec: { min: 10, max: 120 },

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MINUTE } from '../days/units';
+import { isTimeZone } from '../days/wallClock';
 import {
     deviceSchema,
     entitlementSchema,
@@ -15,6 +16,11 @@ import { RECORD_REFUSALS } from './failures';
 export const PROTOCOL_VERSION = 1;
 
 export const FUNCTIONS_REGION = 'us-central1';
+
+/** A linked browser's Firebase id, which is also its device id, starts with this. Firebase's own ids hold no dash. */
+export const LINK_PREFIX = 'link-';
+
+export const isLinkId = (id: string): boolean => id.startsWith(LINK_PREFIX);
 
 export const SYNC_LIMITS = {
     requestBytes: 1024 * 1024,
@@ -49,11 +55,19 @@ const userSchema = z.object({
     ...entitlementSchema.shape,
 });
 
+/** The server may know a time zone that an older device does not. Reading it as UTC there keeps its sync going. */
+const inKnownZone = (record: unknown): unknown => {
+    const { timezone } = Object(record) as { timezone?: unknown };
+    return typeof timezone === 'string' && !isTimeZone(timezone) ? { ...Object(record), timezone: 'UTC' } : record;
+};
+
+const receivedRecordSchema = z.preprocess(inKnownZone, syncedRecordSchema);
+
 export type OwnedRecord = SyncedRecord & { userId: string };
 
 const ownedRecordSchema = z.custom<OwnedRecord>(value => {
     const { userId, ...record } = Object(value) as Record<string, unknown>;
-    return typeof userId === 'string' && syncedRecordSchema.safeParse(record).success;
+    return typeof userId === 'string' && receivedRecordSchema.safeParse(record).success;
 });
 
 const noArguments = z.strictObject({});
@@ -68,7 +82,7 @@ export const CALLS = {
         }),
         reply: z.object({
             /** The account's version of each record that was not stored as it was sent. */
-            corrections: z.array(syncedRecordSchema),
+            corrections: z.array(receivedRecordSchema),
             refused: z.array(z.object({ index: z.int(), reason: z.enum(RECORD_REFUSALS) })),
             /** Moved past this push if the sender had read all before it, which saves pulling it back. */
             cursor: cursorSchema,
@@ -78,10 +92,10 @@ export const CALLS = {
         // A null cursor asks about the account and brings no records.
         request: z.strictObject({ cursor: cursorSchema.nullable() }),
         reply: z.object({
-            records: z.array(syncedRecordSchema),
+            records: z.array(receivedRecordSchema),
             cursor: cursorSchema,
             more: z.boolean(),
-            profile: profileSchema.nullable(),
+            profile: z.preprocess(inKnownZone, profileSchema.nullable()),
             entitlement: entitlementSchema,
             /** By the server's clock, which a device's own may contradict. */
             pro: z.boolean(),

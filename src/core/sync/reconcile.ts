@@ -1,4 +1,5 @@
 import { recordKey, sameRecord } from '../records/merge';
+import { RECORD_TYPES } from '../records/schemas';
 import type { SyncedRecord } from '../records/types';
 import type { Entry, RecordStore } from '../storage/recordStore';
 import { clamped, mergeIntoAccount } from './travel';
@@ -26,6 +27,12 @@ export const withClampedOutbox = (store: RecordStore, serverTime: number): Entry
         const record = clamped(ours, serverTime);
         return record === ours ? [] : [{ record, pending: true }];
     });
+
+/** All that the device holds, to be offered again. Devices report themselves. */
+export const backInOutbox = (store: RecordStore): Entry[] =>
+    RECORD_TYPES.filter(type => type !== 'device')
+        .flatMap(type => store.all(type))
+        .map(record => ({ record, pending: true }));
 
 export const isUnchanged = (store: RecordStore, record: SyncedRecord): boolean =>
     store.entry(record.type, record.id)?.record === record;

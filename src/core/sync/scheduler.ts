@@ -7,10 +7,9 @@ const FIRST_RETRY = 2 * SECOND;
 const LONGEST_RETRY_IN_USE = 30 * SECOND;
 const LONGEST_RETRY = 5 * MINUTE;
 
-export interface SchedulerOptions {
+interface SchedulerOptions {
     client: SyncClient;
-    /** Runs `job` after `delay` milliseconds, and returns a function that cancels it. */
-    startTimer(job: () => void, delay: number): () => void;
+    timers: Pick<typeof globalThis, 'setTimeout' | 'clearTimeout'>;
     random(): number;
 }
 
@@ -23,12 +22,12 @@ export interface SyncScheduler {
     stop(): void;
 }
 
-export const startSyncScheduler = ({ client, startTimer, random }: SchedulerOptions): SyncScheduler => {
+export const startSyncScheduler = ({ client, timers, random }: SchedulerOptions): SyncScheduler => {
     let inUse = false;
     let stopped = false;
     let failures = 0;
     let wasSyncing = false;
-    let timer: { purpose: Purpose; cancel(): void } | null = null;
+    let timer: { purpose: Purpose; id: ReturnType<typeof timers.setTimeout> } | null = null;
 
     // Chance spreads devices out, so that they do not all come back at once after an outage.
     const delays = {
@@ -58,8 +57,8 @@ export const startSyncScheduler = ({ client, startTimer, random }: SchedulerOpti
     const plan = () => {
         const purpose = nextPurpose();
         if (purpose !== timer?.purpose) {
-            timer?.cancel();
-            timer = purpose && { purpose, cancel: startTimer(client.sync, delays[purpose]()) };
+            timers.clearTimeout(timer?.id);
+            timer = purpose && { purpose, id: timers.setTimeout(client.sync, delays[purpose]()) };
         }
     };
 

@@ -2,8 +2,8 @@ import { HOUR } from '../days/units';
 import type { SyncedRecord } from '../records/types';
 import { createInTurn } from '../storage/inTurn';
 import { ServerError, type RecordRefusal } from './failures';
-import { FIRST_CURSOR, SYNC_LIMITS, type Cursor, type ReplyOf } from './protocol';
-import { afterPull, afterPush, isUnchanged, withClampedOutbox } from './reconcile';
+import { FIRST_CURSOR, isLinkId, SYNC_LIMITS, type Cursor, type ReplyOf } from './protocol';
+import { afterPull, afterPush, backInOutbox, isUnchanged, withClampedOutbox } from './reconcile';
 import { openSyncState, type SyncState } from './syncState';
 import { isDeletion } from './travel';
 import type { SyncClient, SyncOptions, SyncStatus } from './types';
@@ -17,16 +17,12 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
     const state = await openSyncState(options.storage);
     const remember = (changes: Partial<SyncState>) => state.update(current => ({ ...current, ...changes }));
 
-    // In this order, a kill leaves neither a cursor past missing records nor records without their owner's name.
-    const clear = async () => {
-        await remember({ cursor: FIRST_CURSOR });
-        await store.clear();
-        await state.clear();
-    };
-
     if (state.get().accountId !== accountId) {
         if (state.get().accountId !== null) {
-            await clear();
+            // In this order, a kill leaves neither a cursor past missing records nor records without their owner's name.
+            await remember({ cursor: FIRST_CURSOR });
+            await store.clear();
+            await state.clear();
         }
         await remember({ accountId });
     }
@@ -81,6 +77,10 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
         if (JSON.stringify(entitlement) !== savedEntitlement) {
             await options.saveEntitlement(entitlement);
             savedEntitlement = JSON.stringify(entitlement);
+        }
+        // Only a server that was restored from a backup moves a cursor back. A browser's copies are partial.
+        if (cursor.deletions < state.get().cursor.deletions && !isLinkId(accountId)) {
+            await store.transact(() => backInOutbox(store));
         }
         await store.transact(() => afterPull(store, profile ? [profile, ...records] : records));
         await moveCursor(cursor);
@@ -184,7 +184,8 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
         stop,
         erase: async () => {
             await stop();
-            await clear();
+            await state.clear();
+            await store.clear();
         },
     };
 };

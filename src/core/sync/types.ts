@@ -40,6 +40,6 @@ export interface SyncClient {
     subscribe(listener: (status: SyncStatus) => void): () => void;
     /** Once this resolves, nothing more is sent, written or announced, whatever replies are still on their way. */
     stop(): Promise<void>;
-    /** Stops, then clears the records and the cursor. */
+    /** Stops, then clears the cursor and the records, on a full disk too. Forget the login only after it resolves. */
     erase(): Promise<void>;
 }

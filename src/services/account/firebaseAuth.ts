@@ -15,9 +15,10 @@ import {
 } from 'firebase/auth';
 import type { Provider } from '../../core/account/account';
 import { SignInError, type SignInProblem } from '../../core/account/signIn';
+import { APP_ID } from '../../core/appId';
 import type { Login } from '../../types/account';
 import { createFunctionsClient } from '../functionsClient';
-import { APP_ID, createAuthApi } from './authApi';
+import { createAuthApi } from './authApi';
 import type { AuthOptions, ProviderToken } from './authOptions';
 import { createSpareTokens } from './spareTokens';
 

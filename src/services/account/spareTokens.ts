@@ -26,7 +26,7 @@ export const createSpareTokens = (secrets: SecretStore, api: AuthApi) => {
         if (!forceRefresh) {
             return tokens.idToken;
         }
-        const idToken = await api.refresh(tokens.refreshToken);
+        const { idToken } = await api.renew(tokens.refreshToken);
         // A sign-out in the meantime must not be undone.
         if ((await secrets.getItem(KEY)) === text) {
             await keep({ ...tokens, idToken });

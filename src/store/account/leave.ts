@@ -11,7 +11,6 @@ import { accountServer, eraseSynced, releaseSync } from './sync';
 export const forgetLogin: AppThunk = async (_dispatch, _getState, { services }) =>
     services.auth?.forget().catch(() => undefined);
 
-/** The records go before the login, so a kill in between never leaves them without an owner. */
 export const clearAccount: AppThunk = async dispatch => {
     try {
         await dispatch(eraseSynced);

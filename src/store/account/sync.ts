@@ -15,11 +15,6 @@ interface Running {
 
 const running = new WeakMap<StoreContext, Promise<Running>>();
 
-const startTimer = (job: () => void, delay: number) => {
-    const timer = setTimeout(job, delay);
-    return () => clearTimeout(timer);
-};
-
 /** Throws when signed out. */
 export const accountServer: AppThunk<Server> = (_dispatch, getState, { services }) => {
     const account = selectAccount(getState());
@@ -42,7 +37,7 @@ const open =
         });
         dispatch(syncChanged(client.status()));
         client.subscribe(status => dispatch(syncChanged(status)));
-        return { client, scheduler: startSyncScheduler({ client, startTimer, random: Math.random }) };
+        return { client, scheduler: startSyncScheduler({ client, timers: globalThis, random: Math.random }) };
     };
 
 /** Null when signed out. */
@@ -87,4 +82,4 @@ export const eraseSynced: AppThunk = async dispatch => {
 
 /** How many of the person's changes exist only on this phone. */
 export const countUnsynced: AppThunk<number> = (_dispatch, _getState, { records }) =>
-    records.pending().filter(isOwnWork).length;
+    records.pending().filter(record => isOwnWork(record, Date.now())).length;

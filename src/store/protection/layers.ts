@@ -36,9 +36,7 @@ const noteOwnDevices =
                 coversPrivateWindows: filterOn || status.coversPrivateWindows,
             });
         }
-        await records.save(
-            sightings.flatMap(seen => recordOfSighting(seen, records.get('device', seen.id), now) ?? []),
-        );
+        await records.save(sightings.flatMap(seen => recordOfSighting(seen, records.get('device', seen.id)) ?? []));
     };
 
 export const readStatus: AppThunk<Promise<LayerStatus | null>> = async (dispatch, _getState, { services }) =>

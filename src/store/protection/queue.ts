@@ -1,6 +1,5 @@
-import { queueEntrySchema, type Layer, type QueueEntry } from '../../core/native/queue';
+import { QUEUE_VERSION, queueEntrySchema, type Layer, type QueueEntry } from '../../core/native/queue';
 import type { SyncedRecord } from '../../core/records/types';
-import type { QueueItem } from '../../types/protection';
 import { selectPreferences } from '../selectors';
 import type { AppThunk } from '../types';
 import { protectionNotes } from './state';
@@ -8,11 +7,11 @@ import { protectionNotes } from './state';
 export const noteTestResult = (layer: Layer, passedAt: number | null): AppThunk =>
     protectionNotes.update(notes => ({ ...notes, passedTestAt: { ...notes.passedTestAt, [layer]: passedAt } }));
 
-const readable = ({ json }: QueueItem): QueueEntry[] => {
+const parsed = (json: string): { version?: unknown } => {
     try {
-        return [queueEntrySchema.parse(JSON.parse(json))];
+        return Object(JSON.parse(json));
     } catch {
-        return [];
+        return {};
     }
 };
 
@@ -27,13 +26,15 @@ const recordsOf = (entry: QueueEntry, recordSiteNames: boolean): SyncedRecord[] 
     }
 };
 
-/** Rejects, leaving the queue as it was, if it cannot store. An entry that can never be read is dropped. */
+/** Rejects, leaving the queue as it was, if it cannot store. A broken entry is dropped; a later version's stays. */
 export const drainQueue: AppThunk = async (dispatch, getState, { services: { protection }, records }) => {
-    const items = await protection.readQueue();
+    const items = (await protection.readQueue())
+        .map(({ id, json }) => ({ id, entry: parsed(json) }))
+        .filter(({ entry }) => !(Number(entry.version) > QUEUE_VERSION));
     if (items.length === 0) {
         return;
     }
-    const entries = items.flatMap(readable);
+    const entries = items.flatMap(({ entry }) => queueEntrySchema.safeParse(entry).data ?? []);
     const { recordSiteNames } = selectPreferences(getState());
     await records.save(entries.flatMap(entry => recordsOf(entry, recordSiteNames)));
     for (const { layer, at } of entries.filter(entry => entry.kind === 'check').sort((a, b) => a.at - b.at)) {

@@ -13,7 +13,7 @@ import { handDownSnapshot, SNAPSHOT_SOURCES } from './snapshot';
 const FIRST_SNAPSHOT_DELAY = SECOND / 2;
 const DUE_CHECK_INTERVAL = 5 * SECOND;
 
-const startLayers: AppThunk<void> = (dispatch, _getState, { services: { protection } }) => {
+const startLayers: AppThunk<void> = (dispatch, _getState, { services: { protection }, device }) => {
     const inTurn = createInTurn();
     let queued = false;
 
@@ -32,9 +32,12 @@ const startLayers: AppThunk<void> = (dispatch, _getState, { services: { protecti
     // If the layers cannot be cleared, a snapshot without Pro still lifts them.
     const clear = () => inTurn(protection.clear).then(check, handDown);
 
+    // A version pulled from the account takes the place of this phone's latest report, which is then made again.
+    const selectOwnVersion = (state: RootState) => state.records.device.find(({ id }) => id === device.id)?.updatedAt;
+
     dispatch(whenChanged(SNAPSHOT_SOURCES, handDown));
     dispatch(whenDispatched(cameToForeground, handDown));
-    dispatch(whenChanged([selectEntitlement], check));
+    dispatch(whenChanged([selectEntitlement, selectOwnVersion], check));
     dispatch(whenDispatched(cameToForeground, check));
     dispatch(whenDispatched(deviceCleared, clear));
     protection.subscribe(check);
