@@ -60,7 +60,7 @@ test('a paste adds what it can; bad text is named, stays text and stays in the f
 
     await phone.control('Storage: full');
     await add(phone, 'c.example');
-    await phone.see(/could not be saved/);
+    await phone.see(/couldn’t be saved/);
     expect(await typed(phone)).toBe('c.example');
     await expectStored(phone, 'rule', [{ domain: 'a.example' }, { domain: 'b.example' }]);
 });
@@ -71,8 +71,8 @@ test('the built-in list checks a site, asks before it is switched off, and sugge
     await phone.see(/^[\d,]+ sites · /);
     await phone.fill('Check a site', 'https://example.xxx/page');
     await phone.see('Its ending is reserved for adult sites.');
-    await tapThrough(phone, 'Adult sites', 'Switch off', 'Block it');
-    await phone.see('It is on your own list.');
+    await tapThrough(phone, 'Adult sites', 'Turn off', 'Block it');
+    await phone.see('It’s on your own list.');
 
     expect(await phone.shows('Reddit')).toBe(false);
     await tapThrough(phone, 'Suggest mixed sites', 'Reddit');
@@ -106,7 +106,11 @@ test('an import shows what it will add and skip before it saves, and refuses wha
     await phone.see(/^forum.example\/nsfw\nOnly part of a site/);
     await phone.tap('Block whole sites');
     expect(await phone.stored('rule')).toHaveLength(1);
-    await tapThrough(phone, 'Add 4 sites', 'Dismiss', 'Import');
+    await phone.tap('Add 4 sites');
+    const toast = await (await phone.see('Dismiss')).boundingBox();
+    const back = await (await phone.see('Back')).boundingBox();
+    expect(toast.y).toBeGreaterThan(back.y + back.height);
+    await phone.tap('Import');
 
     await phone.fill('Or paste a list', '# hosts\n0.0.0.0 CLIPS.example\n\n0.0.0.0 cams.example');
     await tapThrough(phone, 'Preview', 'Add 1 site');

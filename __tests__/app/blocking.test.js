@@ -12,7 +12,6 @@ const openProtected = async (records, platform) => withBrowserLayer(await openPh
 
 test('check 1, check 2 and check 12: a listed site is interrupted, opens once after the delay, and leaves only its domain', async () => {
     const phone = await openProtected([]);
-    await phone.holdTime();
     await phone.control('Visit', 'https://WWW.Example.xxx/secret-path?q=secret-query');
     await phone.seeDisabled('Open anyway');
     await phone.pass(2 * SECOND);
@@ -112,7 +111,7 @@ test('the queue is kept until it is stored, and a bad entry holds nothing up', a
     await phone.page.evaluate(text => localStorage.setItem('preview/queue', text), JSON.stringify(queue));
     await phone.control('Storage: full');
     await phone.restart();
-    await phone.see('Your latest changes are not in effect');
+    await phone.see('Your latest changes aren’t in effect');
     expect(await phone.knob('queue')).toEqual(queue);
 
     await phone.control('Storage: free');
@@ -121,7 +120,7 @@ test('the queue is kept until it is stored, and a bad entry holds nothing up', a
     await eventually(async () => expect(await phone.knob('queue')).toEqual([]));
     await expectStored(phone, 'event', [{ id: 'good' }]);
     await expectStored(phone, 'suggestion', [{ id: 'art.example' }]);
-    await phone.seeGone('Your latest changes are not in effect');
+    await phone.seeGone('Your latest changes aren’t in effect');
 });
 
 test('the snapshot carries the streak, a year of rollovers and the newest rules first, and follows a slip', async () => {

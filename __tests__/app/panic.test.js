@@ -41,7 +41,6 @@ test('check 5: the widget opens the panic style from a cold start, ahead of sign
 
 test('the countdown runs in visible time and ignores the wall clock', async () => {
     const phone = await openPhone();
-    await phone.holdTime();
     await phone.tap('Panic');
     await phone.see('You can choose in 5 seconds');
     await phone.pass(2 * SECOND);
@@ -90,7 +89,6 @@ test('each slot keeps its own style and tuning, and Preview plays them free and 
         await phone.tap(control);
     }
     await phone.seeChecked('Sound');
-    await phone.holdTime();
     await phone.tap('Preview');
     await playing(phone, 'memes');
     await phone.see('Mute');
@@ -115,7 +113,6 @@ test('when media fails the player shows text, and it breathes if the delay outla
         refused += Number(isMedia);
         return isMedia ? request.abort() : request.continue();
     });
-    await phone.holdTime();
     await phone.tap('Panic');
     for (let left = 30; left > 20; left -= 2) {
         await phone.see(`You can choose in ${left} seconds`);
@@ -131,8 +128,8 @@ test('my reason ends the interruption as plain text, with one more minute on off
     const phone = await openPhone();
     await phone.tap('Settings');
     await phone.tap('My reason');
-    await phone.fill('Why I am doing this', reason);
-    await phone.fill('What I will do instead', 'Fill the kettle');
+    await phone.fill('Why I’m doing this', reason);
+    await phone.fill('What I’ll do instead', 'Fill the kettle');
     await phone.tap('Save');
     await phone.tap('Home');
     await phone.tap('Panic');

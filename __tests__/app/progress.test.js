@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '../../src/core/days/units';
+import { DAY, HOUR, MINUTE } from '../../src/core/days/units';
 import { setUpPhones } from '../support/phone';
 import { aProfile, aSlip, anEvent } from '../support/records';
 
@@ -43,7 +43,7 @@ test('the slip sheet refuses the future and a long note, and loses nothing that 
     const phone = await quitDaysAgo(10);
     await phone.tap('I slipped');
     await phone.fill('Time', '23:00');
-    await phone.see(/has not happened yet/);
+    await phone.see(/hasn’t happened yet/);
     await phone.seeDisabled('Save');
     await phone.fill('Date', '2026-06-12');
     await phone.fill('Note (optional)', `${note}!`);
@@ -53,7 +53,7 @@ test('the slip sheet refuses the future and a long note, and loses nothing that 
     await phone.tap('Keep writing');
     await phone.control('Storage: full');
     await phone.tap('Save');
-    await phone.see(/could not be saved/);
+    await phone.see(/couldn’t be saved/);
     await phone.control('Storage: free');
     await phone.tap('Save');
     await phone.see('2 days clean');
@@ -73,7 +73,7 @@ test('the streak rolls over while Home is open, at the clock time it began', asy
     const records = [aProfile({ quitStartAt: Date.parse('2026-10-31T12:00-04:00'), timezone })];
     const phone = await openPhone({ timezone, records, now: Date.parse('2026-11-01T11:58-05:00') });
     await phone.see('0 days clean');
-    await phone.setClock(Date.parse('2026-11-01T12:00-05:00'));
+    await phone.pass(2 * MINUTE);
     await phone.see('1 day clean');
     expect(await phone.shows('Next milestone: 3 days')).toBe(true);
 });

@@ -20,8 +20,8 @@ describe.each(['dark', 'light'])('in the %s theme', appearance => {
 
     test('the screens that set up protection are finished', async () => {
         const { phone, audit } = await tour({ pro: true, records: [aStyle('blocked', { openAnywayDelaySec: 0 })] });
-        await audit('guide', ['Protection', 'Browser guard'], 'Open Settings');
-        await audit('consent', ['Open Settings'], 'Agree');
+        await audit('guide', ['Protection', 'Browser guard'], 'Open phone settings');
+        await audit('consent', ['Open phone settings'], 'Agree');
         await audit('protection', ['Agree', 'Done', 'Network filter', 'Agree'], 'This phone is protected');
         await phone.control('Visit', 'free-porn-videos.example');
         await audit('site-player', [], 'Not an adult site?');
@@ -65,7 +65,7 @@ describe.each(['dark', 'light'])('in the %s theme', appearance => {
         await audit('import-preview', ['Preview'], 'a.example');
         await phone.tap('Back');
         await phone.see('Choose a file');
-        await audit('import-discard', ['Back'], 'Discard');
+        await audit('import-discard', ['Back'], 'Keep writing');
         await audit('cooling-off', ['Discard', 'Blocked', '5 changes are cooling off'], 'Allow a site');
     });
 });

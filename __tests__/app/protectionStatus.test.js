@@ -27,12 +27,12 @@ test('onboarding asks Android for nothing until each disclosure is agreed to, an
     const phone = await openPhone({ settings: { stage: 'onboarding' } });
     await phone.tap('Skip');
     await phone.see('Your styles');
-    await tapThrough(phone, 'Skip', 'Network filter', 'Not now', 'Browser guard', 'Open Settings');
+    await tapThrough(phone, 'Skip', 'Network filter', 'Not now', 'Browser guard', 'Open phone settings');
     await phone.see(/AccessibilityService API/);
     await phone.tap('Not now');
     expect([await phone.knob('lastOpened'), await phone.knob('filterLayer')]).toEqual([null, null]);
 
-    await tapThrough(phone, 'Open Settings', 'Agree', 'Done', 'Network filter', 'Agree');
+    await tapThrough(phone, 'Open phone settings', 'Agree', 'Done', 'Network filter', 'Agree');
     await phone.seeChecked(/Network filter[^]*Ready. Starts with Pro/);
 });
 
@@ -41,7 +41,7 @@ test('on Android a dead service, a dead filter and Private DNS are each named an
     await phone.control('Browser layer: stopped');
     await phone.tap(/Guard off[^]*Browser guard has stopped/);
     await phone.see('Stopped');
-    await tapThrough(phone, 'Repair', 'Open Settings', 'Done', 'Network filter', 'Agree');
+    await tapThrough(phone, 'Repair', 'Open phone settings', 'Done', 'Network filter', 'Agree');
     await phone.seeChecked('Network filter');
 
     await phone.control('Kill the filter');
@@ -52,7 +52,7 @@ test('on Android a dead service, a dead filter and Private DNS are each named an
     await phone.see('This phone is protected');
 
     await phone.control('Other browser: unreadable');
-    await phone.see(/cannot read Pocket Browser/);
+    await phone.see(/can’t read Pocket Browser/);
     await phone.control('Browser layer: off');
     await phone.see('Permission needed');
 });

@@ -15,8 +15,10 @@ describe.each(['dark', 'light'])('in the %s theme', appearance => {
     };
 
     test('the tabs and their popups are accessible and fit a small phone', async () => {
-        const { records, quitStartAt } = sampleHistory({ now: Date.now(), timezone: 'UTC' });
+        const now = Date.parse('2026-06-15T12:00Z');
+        const { records, quitStartAt } = sampleHistory({ now, timezone: 'UTC' });
         const phone = await openPhone({
+            now,
             pro: true,
             settings: { appearance },
             records: [...records, aProfile({ quitStartAt, timezone: 'UTC' })],
@@ -40,7 +42,6 @@ describe.each(['dark', 'light'])('in the %s theme', appearance => {
             records: [aStyle('panic', { style }), aReason()],
         });
         await phone.page.emulateMediaFeatures([{ name: 'prefers-reduced-motion', value: 'reduce' }]);
-        await phone.holdTime();
         await visit(phone, `player-${style}`, ['Panic'], /^You can choose in/);
         await phone.pass(30_000);
         await visit(phone, `player-${style}-choice`, [], 'One more minute');

@@ -12,7 +12,7 @@ const expectScheduled = (phone, titles) =>
 test('onboarding sets the quit date, notifications and both styles, then offers the plans', async () => {
     const phone = await openPhone({ now, settings: { stage: 'onboarding' } });
     await phone.fill('Quit date', '2026-12-02');
-    await phone.see(/has not come yet/);
+    await phone.see(/hasn’t come yet/);
     await phone.seeDisabled('Continue');
     await phone.fill('Quit date', '2026-05-01');
     for (const control of ['Milestone notifications', 'Continue', 'The ick', 'Continue', 'Finish', 'Close']) {
@@ -61,7 +61,7 @@ test('settings change the quit date and appearance, and explain a refused permis
 
     await phone.control('Storage: full');
     await phone.tap('Record site names');
-    await phone.see(/could not be saved/);
+    await phone.see(/couldn’t be saved/);
     await phone.seeChecked('Record site names');
 
     await phone.restart();

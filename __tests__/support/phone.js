@@ -1,4 +1,5 @@
 import puppeteer from 'puppeteer-core';
+import { seededRandom } from '../../dev/seed/seededRandom';
 import { install } from '../../scripts/preview/install';
 import { serveBuiltPreview } from '../../scripts/preview/site';
 import { sealedChromium } from '../../scripts/web/chromium';
@@ -6,6 +7,17 @@ import { installClock } from './phoneClock';
 import { driverFor } from './phoneDriver';
 
 const ACTIVE = { proStatus: 'active', proExpiresAt: null, willRenew: true };
+
+const DRAWS = Array.from({ length: 1000 }, seededRandom(20260615));
+
+const fixChance = page =>
+    page.evaluateOnNewDocument(draws => {
+        let next = 0;
+        Math.random = () => draws[next++ % draws.length];
+    }, DRAWS);
+
+const fixLocale = async page =>
+    (await page.createCDPSession()).send('Emulation.setLocaleOverride', { locale: 'en-US' });
 
 /**
  * Call once in a test file. Gives `openPhone`, which starts the built preview in a browser profile of its own.
@@ -39,6 +51,8 @@ export const setUpPhones = () => {
             page.setViewport({ width, height }),
             page.emulateTimezone(timezone),
             installClock(page, now),
+            fixChance(page),
+            fixLocale(page),
         ]);
         await install(page, site.origin, {
             ...contents,

@@ -53,7 +53,7 @@ export const showLinkCode = async phone => {
 };
 
 /** From any tab. Ends on Home. */
-export const seeUrgesResisted = async (phone, count, timeout) => {
+export const seeUrgesResisted = async (phone, count) => {
     await phone.tap('Home');
-    await phone.see(new RegExp(`^Urges resisted: ${count}\\.`), timeout);
+    await phone.see(new RegExp(`^Urges resisted: ${count}\\.`));
 };

@@ -20,6 +20,19 @@ const find = (selector, source, flags) => {
     return matches.find(match => !matches.some(other => other !== match && match.contains(other)));
 };
 
+// Runs in the page: does what a user would about a toast that lies over the control they want.
+const uncover = control => {
+    control.scrollIntoView({ block: 'nearest' });
+    const { x, y, width, height } = control.getBoundingClientRect();
+    const dismiss = document.querySelector('[aria-label=Dismiss]');
+    if (
+        dismiss !== control &&
+        dismiss?.parentElement.contains(document.elementFromPoint(x + width / 2, y + height / 2))
+    ) {
+        dismiss.click();
+    }
+};
+
 const patternOf = name =>
     typeof name === 'string' ? [`^${name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}$`, ''] : [name.source, name.flags];
 
@@ -48,6 +61,11 @@ export const driverFor = (page, origin) => {
         });
     const shows = async name => (await page.evaluateHandle(find, '*', ...patternOf(name))).asElement() !== null;
     const storage = browserStorage(page);
+    const reach = async name => {
+        const control = await waitFor(`:is(${CONTROLS}):not([aria-disabled=true])`, name);
+        await control.evaluate(uncover);
+        return control;
+    };
 
     return {
         page,
@@ -59,7 +77,15 @@ export const driverFor = (page, origin) => {
         seeChecked: (name, checked = true) => waitFor(`[aria-checked=${checked}]`, name),
         seeDisabled: name => waitFor('[aria-disabled=true]', name),
         /** Waits until the control is enabled, then clicks it with the mouse. */
-        tap: async name => (await waitFor(`:is(${CONTROLS}):not([aria-disabled=true])`, name)).click(),
+        tap: async name => (await reach(name)).click(),
+        /** The second tap lands in the same place once `landmark` shows, on whatever is there by then. */
+        doubleTap: async (name, landmark) => {
+            const { x, y } = await (await reach(name)).clickablePoint();
+            await page.mouse.click(x, y);
+            await waitFor('*', landmark);
+            await page.mouse.down({ clickCount: 2 });
+            await page.mouse.up({ clickCount: 2 });
+        },
         /** Replaces a field's text, as pasting does. Dates are YYYY-MM-DD and times HH:MM. */
         fill: async (label, text) =>
             (await waitFor('input, textarea', label)).evaluate((field, value) => {

@@ -2,6 +2,7 @@ import { useState, type FC, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from './Box';
 import Button, { type ButtonVariant } from './Button';
+import DiscardChoices from './DiscardChoices';
 import Popup from './Popup';
 import Problem from './Problem';
 import Text from './Text';
@@ -25,6 +26,7 @@ const ConfirmPopup: FC<ConfirmPopupProps> = props => {
     const { t } = useTranslation();
     const [step, setStep] = useState<'asking' | 'working' | 'failed' | 'discarding'>('asking');
 
+    const working = step === 'working';
     const confirm = async () => {
         setStep('working');
         try {
@@ -39,25 +41,16 @@ const ConfirmPopup: FC<ConfirmPopupProps> = props => {
 
     return step === 'discarding' ? (
         <Popup title={t('discard.title')} onClose={resume}>
-            <Box gap="s">
-                <Button label={t('discard.keep')} onPress={resume} />
-                <Button label={t('discard.confirm')} variant="outline" onPress={onClose} />
-            </Box>
+            <DiscardChoices onKeep={resume} onDiscard={onClose} />
         </Popup>
     ) : (
-        <Popup title={title} onClose={cancel}>
+        <Popup title={title} onClose={() => working || cancel()}>
             {body !== undefined && <Text color="muted">{body}</Text>}
             {children}
             <Problem text={step === 'failed' && t('saveFailed')} />
             <Box gap="s">
-                <Button
-                    label={confirmLabel}
-                    variant={variant}
-                    disabled={disabled}
-                    busy={step === 'working'}
-                    onPress={confirm}
-                />
-                <Button label={t('cancel')} variant="outline" onPress={cancel} />
+                <Button label={confirmLabel} variant={variant} disabled={disabled} busy={working} onPress={confirm} />
+                <Button label={t('cancel')} variant="outline" disabled={working} onPress={cancel} />
             </Box>
         </Popup>
     );

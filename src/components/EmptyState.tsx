@@ -1,6 +1,7 @@
 import type { FC, ReactNode } from 'react';
 import Box from './Box';
-import Glyph, { type GlyphShape } from './Glyph';
+import type { GlyphShape } from './Glyph';
+import GlyphBadge from './GlyphBadge';
 import Text from './Text';
 
 interface EmptyStateProps {
@@ -13,9 +14,7 @@ interface EmptyStateProps {
 
 const EmptyState: FC<EmptyStateProps> = ({ glyph, title, body, children }) => (
     <Box flexGrow={1} alignItems="center" justifyContent="center" gap="s" paddingVertical="xl" paddingHorizontal="m">
-        <Box padding="m" borderRadius="pill" backgroundColor="blueWash">
-            <Glyph shape={glyph} color="blue" size={28} />
-        </Box>
+        <GlyphBadge large shape={glyph} />
         <Text variant="heading" textAlign="center">
             {title}
         </Text>

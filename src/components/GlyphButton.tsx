@@ -10,10 +10,11 @@ interface GlyphButtonProps {
     onPress: () => void;
     color?: Hue;
     disabled?: boolean;
+    repeats?: boolean;
 }
 
-const GlyphButton: FC<GlyphButtonProps> = ({ glyph, label, onPress, color, disabled }) => (
-    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.button}>
+const GlyphButton: FC<GlyphButtonProps> = ({ glyph, label, color, ...control }) => (
+    <Tappable aria-label={label} {...control} style={styles.button}>
         <Glyph shape={glyph} color={color} size={22} />
     </Tappable>
 );

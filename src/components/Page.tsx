@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useContext, type FC, type ReactNode } from 'react';
+import { useContext, useState, type FC, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH } from '../theme';
+import { CONTENT_WIDTH, HEADER_HEIGHT } from '../theme';
 import Box from './Box';
 import GlyphButton from './GlyphButton';
 import Text from './Text';
@@ -30,6 +30,9 @@ const Page: FC<PageProps> = props => {
     const { top, left, right, bottom } = useSafeAreaInsets();
     const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
     const insets = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: aboveTabBar ? 0 : bottom };
+    const [room, setRoom] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const passesUnderFooter = !scrolls || contentHeight > room + 1;
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <Box flex={1} backgroundColor="background" style={insets}>
@@ -43,6 +46,8 @@ const Page: FC<PageProps> = props => {
                     <ScrollView
                         key={contentKey}
                         keyboardShouldPersistTaps="handled"
+                        onLayout={event => setRoom(event.nativeEvent.layout.height)}
+                        onContentSizeChange={(_, height) => setContentHeight(height)}
                         contentContainerStyle={styles.grow}>
                         <Box flexGrow={1} padding="m" paddingTop={switcher ? 'xs' : 'm'} gap="l" style={styles.column}>
                             {children}
@@ -54,8 +59,10 @@ const Page: FC<PageProps> = props => {
                     </Box>
                 )}
                 {footer && (
-                    <Box paddingHorizontal="m" paddingVertical="s" gap="xs" style={styles.column}>
-                        {footer}
+                    <Box borderTopWidth={1} borderColor={passesUnderFooter ? 'border' : 'transparent'}>
+                        <Box paddingHorizontal="m" paddingVertical="s" gap="xs" style={styles.column}>
+                            {footer}
+                        </Box>
                     </Box>
                 )}
             </Box>
@@ -82,7 +89,7 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     grow: { flexGrow: 1 },
     column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
-    header: { minHeight: 60, flexDirection: 'row', alignItems: 'center' },
+    header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center' },
 });
 
 export default Page;

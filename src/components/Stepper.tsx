@@ -28,6 +28,7 @@ const Stepper: FC<StepperProps> = ({ title, detail, value, text, range: { min, m
             </Box>
             <Box flexDirection="row" alignItems="center" backgroundColor="raised" borderRadius="m">
                 <GlyphButton
+                    repeats
                     glyph={Minus}
                     label={t('less', { what: title })}
                     disabled={value <= min}
@@ -39,6 +40,7 @@ const Stepper: FC<StepperProps> = ({ title, detail, value, text, range: { min, m
                     </Text>
                 </Box>
                 <GlyphButton
+                    repeats
                     glyph={Plus}
                     label={t('more', { what: title })}
                     disabled={value >= max}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND } from '../core/days/units';
+import { HEADER_HEIGHT } from '../theme';
 import Box from './Box';
 import Card from './Card';
 import GlyphButton from './GlyphButton';
@@ -16,6 +17,7 @@ interface ToastProps {
     onDismiss: () => void;
 }
 
+/** Hangs under the header, clear of Back and Close above it and of the main action below. */
 const Toast: FC<ToastProps> = ({ text, tone, onDismiss }) => {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
@@ -32,8 +34,8 @@ const Toast: FC<ToastProps> = ({ text, tone, onDismiss }) => {
             borderColor={tone === 'problem' ? 'coral' : 'outline'}
             padding="xs"
             paddingLeft="m"
-            marginTop="xs"
-            style={[styles.toast, { top }]}>
+            marginTop="s"
+            style={[styles.toast, { top: top + HEADER_HEIGHT }]}>
             <Box flex={1} paddingVertical="xs">
                 <Text variant="strong" role="alert">
                     {text}

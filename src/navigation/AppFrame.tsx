@@ -2,6 +2,7 @@ import { ThemeProvider } from '@shopify/restyle';
 import { useCallback, type FC, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import Toast from '../components/Toast';
+import { DoubleTapContext, watchForDoubleTaps } from '../context/DoubleTapContext';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useOnBackground, useOnForeground } from '../hooks/useOnForeground';
 import { cameToForeground, flashDismissed, wentToBackground } from '../store/sessionSlice';
@@ -10,6 +11,8 @@ import { themes } from '../theme';
 interface AppFrameProps {
     children: ReactNode;
 }
+
+const isDoubleTap = watchForDoubleTaps();
 
 /** What surrounds every screen: the chosen theme, the status bar and passing messages. */
 const AppFrame: FC<AppFrameProps> = ({ children }) => {
@@ -26,8 +29,10 @@ const AppFrame: FC<AppFrameProps> = ({ children }) => {
     return (
         <ThemeProvider theme={themes[scheme]}>
             <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-            {children}
-            {flash && <Toast {...flash} onDismiss={dismiss} />}
+            <DoubleTapContext value={isDoubleTap}>
+                {children}
+                {flash && <Toast {...flash} onDismiss={dismiss} />}
+            </DoubleTapContext>
         </ThemeProvider>
     );
 };

@@ -10,11 +10,14 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Box from '../components/Box';
 import Glyph, { type GlyphShape } from '../components/Glyph';
+import { useAppDispatch } from '../hooks/useAppStore';
 import HomeScreen from '../screens/home/HomeScreen';
 import ProgressScreen from '../screens/progress/ProgressScreen';
 import ProtectionScreen from '../screens/protection/ProtectionScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import StylesScreen from '../screens/styles/StylesScreen';
+import { flashDismissed } from '../store/sessionSlice';
+import type { AppThunk } from '../store/types';
 import { fonts, useAppTheme } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -38,12 +41,21 @@ const tabs = [
     { name: 'Settings', component: SettingsScreen, tabBarIcon: glyphOf(Settings) },
 ] as const;
 
+// News of one tab would only be in the way on the next. A problem stays until it is read.
+const dismissNews: AppThunk<void> = (dispatch, getState) => {
+    if (getState().session.flash?.tone === 'neutral') {
+        dispatch(flashDismissed());
+    }
+};
+
 const MainTabs: FC = () => {
+    const dispatch = useAppDispatch();
     const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     return (
         <Tabs.Navigator
+            screenListeners={{ tabPress: () => dispatch(dismissNews) }}
             screenOptions={{
                 headerShown: false,
                 tabBarAllowFontScaling: false,

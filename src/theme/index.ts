@@ -16,6 +16,7 @@ export const fonts = {
 
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = 560;
+export const HEADER_HEIGHT = 60;
 
 const night = createTheme({
     scheme: 'dark' as Scheme,

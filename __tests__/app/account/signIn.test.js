@@ -149,7 +149,7 @@ describe('records made signed out meet an account that has its own', () => {
 test('a build with no backend says so, and still opens', async () => {
     const phone = await newInstall();
     await Promise.all([phone.page.waitForNavigation(), phone.control('Backend: none')]);
-    await phone.see(/^Accounts are not set up/);
+    await phone.see(/^Accounts aren’t set up/);
     await phone.tap('Continue without an account');
     for (const step of ['Your start', 'Your styles', 'Your protection']) {
         await phone.see(step);

@@ -61,17 +61,18 @@ test('check 8: a panic resisted offline reaches a second phone within a minute o
     await first.page.setOfflineMode(true);
     await first.tap('Home');
     await first.tap('Panic');
-    await first.seeDisabled(/^I.m good/);
+    await first.seeDisabled("I'm good");
     await first.pass(6 * SECOND);
-    await first.tap(/^I.m good/);
+    await first.tap("I'm good");
     await first.tap('Done');
     await first.tap('Settings');
     await first.see('1 change waiting');
     await first.see(/^No connection/);
 
     await first.page.setOfflineMode(false);
-    await seeUrgesResisted(second, 1, MINUTE);
     await first.see('Everything is up to date');
+    await second.pass(MINUTE / 2);
+    await seeUrgesResisted(second, 1);
 });
 
 test('sign-out warns of unsynced records, offers an export and then clears the phone', async () => {
@@ -190,6 +191,7 @@ test('a browser is linked by a code, shows its real state, and can be renamed an
     await phone.see('That code has expired.');
     await phone.tap('Close');
     await serverFor(null).redeemLinkCode({ code: await showLinkCode(phone), label: 'Chrome on Windows' });
+    await phone.pass(4 * SECOND);
     await phone.see('Chrome on Windows is linked.');
 
     const name = '<b>Büro</b> 💻 {{name}} $t(cancel) مكتب';

@@ -17,22 +17,26 @@ const stats = async phone => {
 };
 
 test('an export imported twice gives the same stats, and a bad file changes nothing', async () => {
-    const slip = aSlip({ occurredAt: Date.now() - 3.5 * DAY, note: '</script> "tired"\r\n\\ 😮‍💨 \u202eשלום' });
-    const profile = aProfile({ quitStartAt: Date.now() - 40 * DAY, timezone: 'UTC' });
-    const lately = { startedAt: Date.now() - DAY, endedAt: Date.now() - DAY };
-    const old = await openPhone({ records: [profile, slip, anEvent(lately), anEvent(lately), aRule('a.example')] });
+    const now = Date.parse('2026-06-15T12:00Z');
+    const slip = aSlip({ occurredAt: now - 3.5 * DAY, note: '</script> "tired"\r\n\\ 😮‍💨 \u202eשלום' });
+    const profile = aProfile({ quitStartAt: now - 40 * DAY, timezone: 'UTC' });
+    const lately = { startedAt: now - DAY, endedAt: now - DAY };
+    const old = await openPhone({
+        now,
+        records: [profile, slip, anEvent(lately), anEvent(lately), aRule('a.example')],
+    });
     const expected = await stats(old);
     await old.page.setOfflineMode(true);
     const { name, text } = await savedFile(old, 'Export data');
     expect(name).toMatch(/^ebbline-\d{4}-\d\d-\d\d\.json$/);
 
-    const phone = await openPhone();
+    const phone = await openPhone({ now });
     expect(await stats(phone)).not.toBe(expected);
     await pickImport(phone, `\ufeff${text.replace(/\n/g, '\r\n')}`);
     await phone.see(/^Will be added\nInterruptions\n2\nSlips\n1\nBlocked sites\n1$/);
     expect(await phone.stored('event')).toEqual([]);
     await phone.tap('Import');
-    await phone.tap('Dismiss');
+    await phone.see('Imported.');
     expect(await phone.stored('slip')).toEqual([slip]);
 
     const answers = [

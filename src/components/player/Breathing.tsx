@@ -16,7 +16,7 @@ const Breathing: FC<BreathingProps> = ({ elapsed, secondsLeft }) => {
     const still = useStillness();
     return (
         <Box alignItems="center" gap="xs">
-            <Tide elapsed={still ? HALF_FULL_AT : elapsed} />
+            <Porthole elapsed={still ? HALF_FULL_AT : elapsed} />
             <Box aria-live="polite">
                 <Text variant="title" textAlign="center">
                     {t(breathAt(elapsed).phase)}
@@ -38,7 +38,7 @@ const WAVES = [
 ];
 
 /** Water in a porthole, which rises with the breath and sways a little. */
-const Tide: FC<Pick<BreathingProps, 'elapsed'>> = ({ elapsed }) => {
+const Porthole: FC<Pick<BreathingProps, 'elapsed'>> = ({ elapsed }) => {
     const size = Math.min(240, useWindowDimensions().height * 0.3);
     const level = 0.3 + 0.55 * breathAt(elapsed).fullness;
     return (

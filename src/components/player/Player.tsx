@@ -19,7 +19,7 @@ import Stage from './Stage';
 import Unsaved from './Unsaved';
 import { LOOKS } from './looks';
 import { usePlay } from './usePlay';
-import { useSave } from './useSave';
+import { useSavedOutcome } from './useSavedOutcome';
 
 interface PlayerProps {
     /** The plan and the timings are read once. A new play needs a new `key`. */
@@ -59,7 +59,7 @@ const Player: FC<PlayerProps> = ({
     const [play, dispatch] = usePlay(plan, tuning);
     const [muted, setMuted] = useState(false);
     const { outcome } = play;
-    const { status, retry } = useSave(outcome, onOutcome, saved => saved !== 'resisted' && onDone(saved));
+    const { status, retry } = useSavedOutcome(outcome, onOutcome, saved => saved !== 'resisted' && onDone(saved));
 
     const { style, items } = play.plan;
     const look = LOOKS[style][scheme];

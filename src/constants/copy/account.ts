@@ -1,5 +1,5 @@
 export const account = {
-    notSetUp: 'Accounts are not set up in this build. Panic and your progress work on this phone.',
+    notSetUp: 'Accounts aren’t set up in this build. Panic and your progress work on this phone.',
     welcome: {
         lead: 'Ebbline keeps adult sites from loading, gives the urge a moment to pass, and counts every day you gain.',
         promise: 'For adults. No ads, no trackers, no lectures.',
@@ -113,7 +113,7 @@ export const account = {
         ends: 'Stays on until {{date}}',
         manage: 'Manage subscription',
         manageShort: 'Manage',
-        manageFailed: 'Your subscriptions could not be opened. You’ll find them in your app store’s account page.',
+        manageFailed: 'Your subscriptions couldn’t be opened. You’ll find them in your app store’s account page.',
         graceTitle: 'Your payment didn’t go through',
         graceBody: 'Blocking stays on until {{date}}.',
         graceAction: 'Update payment',
@@ -137,7 +137,6 @@ export const account = {
         failed: 'That didn’t finish. Try again in a moment.',
         done: 'Your account and its records were deleted.',
         doneButApple: 'Your account was deleted. You can also remove Ebbline under Sign in with Apple in Settings.',
-        notCleared:
-            'Your account was deleted, but this phone could not be cleared. Free up storage and reopen the app.',
+        notCleared: 'Your account was deleted, but this phone couldn’t be cleared. Free up storage and reopen the app.',
     },
 } as const;

@@ -23,10 +23,10 @@ export const common = {
     more: 'Increase {{what}}',
     tooLong_one: '{{count}} character too long',
     tooLong_other: '{{count, number}} characters too long',
-    saveFailed: 'That could not be saved. Free up some storage and try again.',
+    saveFailed: 'That couldn’t be saved. Free up some storage and try again.',
     storageDamaged: 'Part of the history on this phone was damaged. Anything that had synced will come back.',
     launchFailed: {
-        title: 'Your records could not be opened',
+        title: 'Your records couldn’t be opened',
         body: 'Nothing has been changed. Try again, or restart your phone.',
     },
     discard: { title: 'Discard what you wrote?', confirm: 'Discard', keep: 'Keep writing' },

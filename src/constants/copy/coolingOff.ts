@@ -1,8 +1,8 @@
 export const coolingOff = {
     title: 'Cooling-off',
     lead: 'Changes that loosen your protection wait before they take effect. Tightening is always instant.',
-    covers: 'These wait: allowing a site, removing a block, a shorter countdown, and switching off the built-in list, SafeSearch or cooling-off itself.',
-    honest: 'It is friction, not a lock. “Open anyway” stays, and layers and paused apps can still be switched off at once.',
+    covers: 'These wait: allowing a site, removing a block, a shorter countdown, and turning off the built-in list, SafeSearch or cooling-off itself.',
+    honest: 'It’s friction, not a lock. “Open anyway” stays, and layers and paused apps can still be turned off at once.',
     wait: 'Wait',
     hours: '{{count}} h',
     on_one: 'On, with {{count}} hour to wait',

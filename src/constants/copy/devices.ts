@@ -1,5 +1,5 @@
 export const devices = {
-    title: 'Devices',
+    title: 'Linked devices',
     invitation: 'Link your computer',
     hints: {
         signedOut: 'Sign in to share your block list and streak with the browser on your computer.',
@@ -48,7 +48,7 @@ export const devices = {
             unauthenticated: 'Sign in again, in Settings, to link a browser.',
             'pro-required': 'Linking a browser comes with Pro.',
             'too-many-links': 'You have linked as many browsers as an account can. Unlink one first.',
-            other: 'A code could not be made. Try again in a moment.',
+            other: 'A code couldn’t be made. Try again in a moment.',
         },
     },
 } as const;

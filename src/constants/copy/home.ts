@@ -27,7 +27,7 @@ export const home = {
         zone: 'These are {{zone}} times.',
         note: 'Note (optional)',
         notePlaceholder: 'What was going on?',
-        future: 'That time has not happened yet. Pick now or earlier.',
+        future: 'That time hasn’t happened yet. Pick now or earlier.',
         logged: 'Logged. Fresh start today.',
     },
 } as const;

@@ -14,6 +14,6 @@ export const onboarding = {
     },
     protection: {
         title: 'Your protection',
-        lead: 'Set up what you can now. It is all in the Protection tab later.',
+        lead: 'Set up what you can now. The rest can wait in the Protection tab.',
     },
 } as const;

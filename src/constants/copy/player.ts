@@ -34,8 +34,8 @@ export const player = {
         done: 'Done',
     },
     unsaved: {
-        title: "That wasn't saved",
-        body: 'This device may be out of storage. Free some space, then try again.',
+        title: 'That wasn’t saved',
+        body: 'This device may be out of storage. Free some up and try again.',
         retry: 'Try again',
         skip: 'Continue without saving',
     },

@@ -40,7 +40,7 @@ export const progress = {
         title_one: '{{count}} day',
         title_other: '{{count}} days',
         body: 'You reached a milestone.',
-        failed: 'Milestone notifications could not be scheduled. Ebbline will try again when you next open it.',
+        failed: 'Milestone notifications couldn’t be scheduled. Ebbline will try again when you next open it.',
     },
     patterns: {
         tooFew: 'Too early for patterns',
@@ -69,13 +69,13 @@ export const progress = {
         sources: {
             browser_ext: 'Phone browser',
             filter_layer: 'Paused app',
-            desktop_ext: 'Desktop browser',
+            desktop_ext: 'Computer',
             panic_app: 'Panic button',
             widget: 'Widget',
         },
         deleteLabel: 'Delete: {{what}}, {{when}}',
         deleteTitle: 'Delete this entry?',
-        deleteEvent: 'It leaves your stats on every device. This cannot be undone.',
-        deleteSlip: 'Your streak is worked out again without it, and its note is erased. This cannot be undone.',
+        deleteEvent: 'It leaves your stats on every device. This can’t be undone.',
+        deleteSlip: 'Your streak is worked out again without it, and its note is erased. This can’t be undone.',
     },
 } as const;

@@ -2,12 +2,12 @@ export const protection = {
     title: 'Protection',
     thisPhone: 'On this phone',
     safariOn: 'Safari on {{phone}}',
-    systemFailed: 'The phone could not do that. Try again.',
+    systemFailed: 'The phone couldn’t do that. Try again.',
     overall: {
         locked: { title: 'Blocking needs Pro', body: 'What you set up here is kept. Panic is always free.' },
         on: { title: 'This phone is protected', body: 'It works with Ebbline closed, too.' },
-        ownRules: { title: 'Only your own sites are blocked', body: 'The built-in list is switched off.' },
-        unknown: { title: 'Status not known yet', body: 'It is checked each time you open Ebbline.' },
+        ownRules: { title: 'Only your own sites are blocked', body: 'The built-in list is turned off.' },
+        unknown: { title: 'Status not known yet', body: 'It’s checked each time you open Ebbline.' },
         almost: { title: 'Almost there', body: 'Open Safari once to finish.' },
         off: { title: 'Not blocking yet', body: 'Turn on a layer below. It takes about a minute.' },
     },
@@ -47,24 +47,24 @@ export const protection = {
     },
     warnings: {
         handoverFailed: {
-            title: 'Your latest changes are not in effect',
-            text: 'They could not be handed to the blocker. The phone may be out of storage.',
+            title: 'Your latest changes aren’t in effect',
+            text: 'They couldn’t be handed to the blocker. The phone may be out of storage.',
             fix: 'Try again',
         },
         browserPermission: {
-            title: '{{browser}} was switched off',
-            text: 'It was turned off in the phone’s settings, so no interruption plays.',
+            title: '{{browser}} was turned off',
+            text: 'No interruption plays until it’s back on in the phone’s settings.',
             fix: 'Turn it back on',
         },
         browserStopped: {
             title: '{{browser}} has stopped',
-            android: 'It is allowed, but not running. Switching it off and on again restarts it.',
+            android: 'It’s allowed, but not running. Turning it off and on again restarts it.',
             ios: 'It needs access to all websites.',
             fix: 'Repair',
         },
         browserSilent: {
             title: '{{browser}} has gone quiet',
-            text: 'It has not checked in for over 48 hours. It may be off, or you may just not have browsed.',
+            text: 'It hasn’t checked in for over 48 hours. It may be off, or you may just not have browsed.',
             fix: 'Test it',
         },
         filterPermission: {
@@ -85,22 +85,22 @@ export const protection = {
         },
         linkedSilent: {
             title: 'A linked browser has gone quiet',
-            text: 'It has not checked in for over 48 hours. It may be off, or just not in use.',
+            text: 'It hasn’t checked in for over 48 hours. It may be off, or just not in use.',
             fix: 'See devices',
         },
         linkedOff: {
-            title: 'A linked browser is not blocking',
+            title: 'A linked browser isn’t blocking',
             text: 'Open the Ebbline extension there to see what it needs.',
             fix: 'See devices',
         },
         privateWindows: {
-            title: 'Private tabs are not covered',
+            title: 'Private tabs aren’t covered',
             text: 'Safari has a separate switch for them.',
             fix: 'Show me how',
         },
     },
     leaveOff: 'Leave it off',
-    unreadable: 'The guard cannot read {{browsers}}. Only the filter works there.',
+    unreadable: 'The guard can’t read {{browsers}}. Only the filter works there.',
     capacity: {
         block: 'The filter covers your newest {{capacity}} of {{total, number}} blocked sites. The extension covers all of them.',
         allow: 'The filter lets through your newest {{capacity}} of {{total, number}} allowed sites, and may stop the rest.',
@@ -111,7 +111,6 @@ export const protection = {
         builtInPlus: 'Adult sites + {{count, number}}',
         own_one: '{{count}} site of yours',
         own_other: '{{count, number}} sites of yours',
-        devices: 'Linked devices',
         browsers_zero: 'Add a computer',
         browsers_one: '{{count}} browser',
         browsers_other: '{{count}} browsers',
@@ -128,7 +127,7 @@ export const protection = {
     },
     startsWithPro: 'Blocking starts with Pro. What you set up now is kept.',
     guide: {
-        open: 'Open Settings',
+        open: 'Open phone settings',
         ios: {
             lead: 'It stops a listed site in Safari and plays your interruption in its place.',
             steps: [
@@ -173,7 +172,7 @@ export const protection = {
                 text: 'Only the names of the sites that this phone looks up. Android runs one VPN at a time, so it replaces any other.',
             },
             limit: {
-                title: 'It is silent',
+                title: 'It’s silent',
                 text: 'On its own it plays no interruption: the browser says the site can’t be reached.',
             },
             kept: {
@@ -186,7 +185,7 @@ export const protection = {
             lead: 'The filter uses Screen Time to stop adult sites in every browser on this phone.',
             reach: {
                 title: 'What it covers',
-                text: 'Apple’s own adult list, your newest {{block}} blocked sites and your newest {{allow}} allowed ones. It also switches off private browsing in Safari.',
+                text: 'Apple’s own adult list, your newest {{block}} blocked sites and your newest {{allow}} allowed ones. It also turns off private browsing in Safari.',
             },
             limit: {
                 title: 'What you see',
@@ -194,7 +193,7 @@ export const protection = {
             },
             kept: {
                 title: 'What is kept',
-                text: 'Nothing. Apple does not tell Ebbline what it stopped, so it never shows in your progress.',
+                text: 'Nothing. Apple doesn’t tell Ebbline what it stopped, so it never shows in your progress.',
             },
         },
     },
@@ -207,7 +206,7 @@ export const protection = {
         passed: 'Passed {{ago}}',
         waiting:
             'No report yet. If you are back from the browser, this layer missed the address. Check its setup in Protection.',
-        missed: 'The filter missed the test address. Switch it off and on, then test again.',
+        missed: 'The filter missed the test address. Turn it off and on, then test again.',
         notOpened: 'No suitable browser could be opened.',
         asking: 'What appeared?',
         sawBlock: '“Website Not Allowed”',
@@ -230,6 +229,6 @@ export const protection = {
         locked: 'Apps are paused only with Pro. Your picks are kept.',
         search: 'Find an app',
         noMatch: 'No app has that name.',
-        failed: 'Your apps could not be listed.',
+        failed: 'Your apps couldn’t be listed.',
     },
 } as const;

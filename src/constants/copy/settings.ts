@@ -4,7 +4,7 @@ export const settings = {
     quitDate: {
         title: 'Quit date',
         body: 'Your streak and calendar count from here.',
-        future: 'That day has not come yet. Pick today or earlier.',
+        future: 'That day hasn’t come yet. Pick today or earlier.',
     },
     timeZone: {
         title: 'Time zone',
@@ -15,12 +15,12 @@ export const settings = {
     },
     reason: {
         title: 'My reason',
-        unset: 'Your own words, shown as an interruption ends',
+        unset: 'Your own words for a weak moment',
         set: 'Shown as an interruption ends',
         body: 'Write what you would want to hear at a weak moment. Both lines are optional.',
-        text: 'Why I am doing this',
+        text: 'Why I’m doing this',
         textPlaceholder: 'I want my evenings back',
-        nextAction: 'What I will do instead',
+        nextAction: 'What I’ll do instead',
         nextActionPlaceholder: 'Leave the phone in the kitchen',
         share: 'Show in browsers',
         shareDetail: 'Anyone who uses a linked browser could read it',
@@ -31,7 +31,7 @@ export const settings = {
         detail: 'Only a day count, and never at night',
         refused: 'Notifications are turned off for Ebbline in your phone’s settings.',
         openSettings: 'Open phone settings',
-        leaveOff: 'Leave off',
+        leaveOff: 'Leave it off',
     },
     siteNames: {
         title: 'Record site names',
@@ -53,7 +53,7 @@ export const settings = {
         creditsBody:
             'Stoic passages are our own renderings of Marcus Aurelius, Epictetus and Seneca. Illustrations use Fluent Emoji by Microsoft (MIT). Icons are Lucide (ISC). The typefaces are Figtree and Newsreader (SIL Open Font License).',
         listCredits: 'The built-in list includes these public lists.',
-        care: 'Ebbline is a self-help tool for adults. It is not medical care and not a parental control.',
+        care: 'Ebbline is a self-help tool for adults. It’s not medical care and not a parental control.',
     },
     privacy: {
         matching: {

@@ -5,7 +5,7 @@ export const transfer = {
         detail: 'All your records, as a JSON file',
         saved: 'Exported. The file isn’t encrypted, so keep it somewhere private.',
         phoneOnly: 'Exported everything on this phone. The server couldn’t be reached for anything newer.',
-        failed: 'The export could not be saved. Free up some storage and try again.',
+        failed: 'The export couldn’t be saved. Free up some storage and try again.',
     },
     import: {
         action: 'Import data',
@@ -43,7 +43,7 @@ export const transfer = {
             newerVersion: 'That export is from a newer Ebbline. Update the app, then try again.',
             tooManyRules: 'That file has more than {{rules, number}} sites, which is more than a block list can hold.',
             tooLarge: 'That file is over {{megabytes}} MB, which is more than can be imported.',
-            unopened: 'That file could not be opened. Check that it’s an export and that it has finished downloading.',
+            unopened: 'That file couldn’t be opened. Check that it’s an export and that it has finished downloading.',
         },
     },
 } as const;

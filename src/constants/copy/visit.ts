@@ -1,15 +1,13 @@
+import { suggest } from './suggest';
+
 export const visit = {
     title: 'One visit',
     note: 'No history or cookies are kept',
-    failed: 'The site did not load',
+    failed: 'The site didn’t load',
     failedBody: 'Check your connection. If the filter is on, it may still be holding this site back.',
-    passFailed: 'That could not be opened from here. Go back to it yourself.',
+    passFailed: 'That couldn’t be opened from here. Go back to it yourself.',
     appOpen: 'The app is open for five minutes. Switch back to it when you like.',
-    suggest: {
-        ask: 'Not an adult site?',
-        noted: 'Noted. You can allow it later from your block list.',
-        failed: 'That was not saved. Try again',
-    },
+    suggest,
     unlock: {
         title: 'Unlock blocking',
         heading: 'Blocking is off',

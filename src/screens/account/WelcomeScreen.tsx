@@ -32,7 +32,7 @@ const WelcomeScreen: FC = () => {
     return (
         <Page>
             <Wordmark />
-            <Ebb minHeight={80} />
+            <Ebb minHeight={48} />
             <Box gap="s">
                 <Text variant="display" role="heading" aria-level={1} maxFontSizeMultiplier={1.4} style={styles.line}>
                     {t('common:tagline')}
@@ -40,7 +40,7 @@ const WelcomeScreen: FC = () => {
                 <Text variant="lead">{t('welcome.lead')}</Text>
                 <Text color="muted">{t('welcome.promise')}</Text>
             </Box>
-            <Box gap="s" marginTop="s">
+            <Box gap="s">
                 <SignInSteps>
                     <ProviderButtons />
                     <Button

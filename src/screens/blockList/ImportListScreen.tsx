@@ -3,9 +3,10 @@ import { useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
-import ConfirmPopup from '../../components/ConfirmPopup';
+import DiscardChoices from '../../components/DiscardChoices';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
+import Popup from '../../components/Popup';
 import Problem from '../../components/Problem';
 import Text from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
@@ -29,6 +30,11 @@ const ImportListScreen: FC<ScreenProps<'ImportList'>> = ({ navigation }) => {
 
     const hasDraft = text.trim() !== '';
     const leave = hasDraft ? () => setDiscarding(true) : navigation.goBack;
+    const keep = () => setDiscarding(false);
+    const discard = () => {
+        setDiscarding(false);
+        navigation.goBack();
+    };
     const stepBack = previewing ? () => setReading(null) : leave;
     useAndroidBack(stepBack);
     useEffect(() => navigation.setOptions({ gestureEnabled: !hasDraft }), [navigation, hasDraft]);
@@ -69,12 +75,9 @@ const ImportListScreen: FC<ScreenProps<'ImportList'>> = ({ navigation }) => {
                 }}
             />
             {discarding && (
-                <ConfirmPopup
-                    title={t('common:discard.title')}
-                    confirmLabel={t('common:discard.confirm')}
-                    onConfirm={navigation.goBack}
-                    onClose={() => setDiscarding(false)}
-                />
+                <Popup title={t('common:discard.title')} onClose={keep}>
+                    <DiscardChoices onKeep={keep} onDiscard={discard} />
+                </Popup>
             )}
         </Page>
     );

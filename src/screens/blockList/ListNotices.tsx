@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import RowCard from '../../components/RowCard';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectPending, selectSuggestions } from '../../store/protection/selectors';
-import LockedNotice from '../protection/LockedNotice';
+import LockedNotice from '../paywall/LockedNotice';
 
 interface ListNoticesProps {
     /** Absent while the suggestions are on show. */

@@ -7,18 +7,17 @@ import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ConfirmPopup from '../../components/ConfirmPopup';
-import Field from '../../components/Field';
-import Glyph from '../../components/Glyph';
+import GlyphBadge from '../../components/GlyphBadge';
 import Text from '../../components/Text';
 import { deviceHealth, type DeviceHealth } from '../../core/protection/deviceHealth';
 import type { Device } from '../../core/records/types';
-import { LIMITS, textLength } from '../../core/records/vocabulary';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useNow } from '../../hooks/useNow';
 import { usePro } from '../../hooks/usePro';
 import { changeDevice, selectIsOnThisPhone } from '../../store/account/devices';
-import type { Hue } from '../../theme';
+import type { Accent } from '../../theme';
 import { formatAgo } from '../../utils/formatTime';
+import RenamePopup from './RenamePopup';
 
 interface DeviceCardProps {
     device: Device;
@@ -34,14 +33,12 @@ const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
     const close = () => setAsking(null);
     const { id, kind, label: name } = device;
     const parting = kind === 'desktop_ext' ? 'unlink' : 'remove';
-    const { ink, wash } = looks[health];
+    const ink = inks[health];
 
     return (
         <Card padding="none">
             <Box flexDirection="row" alignItems="flex-start" gap="m" padding="m">
-                <Box padding="s" borderRadius="pill" backgroundColor={wash}>
-                    <Glyph shape={glyphs[kind]} color={ink} />
-                </Box>
+                <GlyphBadge shape={glyphs[kind]} color={ink} />
                 <Box accessible flex={1}>
                     <Text variant="heading">{name}</Text>
                     <Text variant="label" color={ink}>
@@ -85,41 +82,14 @@ const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
     );
 };
 
-const RenamePopup: FC<DeviceCardProps & { onClose: () => void }> = ({ device, onClose }) => {
-    const { t } = useTranslation(['devices', 'common']);
-    const dispatch = useAppDispatch();
-    const [label, setLabel] = useState(device.label);
-    const isBlank = !/[^\s\p{Cf}]/u.test(label);
-    return (
-        <ConfirmPopup
-            title={t('rename.title')}
-            confirmLabel={t('common:save')}
-            disabled={isBlank || textLength(label) > LIMITS.deviceLabel}
-            hasDraft={!isBlank && label !== device.label}
-            onConfirm={() => dispatch(changeDevice(device.id, { label: label.trim() }))}
-            onClose={onClose}>
-            <Field
-                label={t('rename.label')}
-                value={label}
-                error={isBlank ? t('rename.blank') : null}
-                limit={LIMITS.deviceLabel}
-                onChangeText={setLabel}
-                selectTextOnFocus
-            />
-        </ConfirmPopup>
-    );
-};
-
 const glyphs = { phone: Smartphone, browser_ext: Compass, desktop_ext: Laptop };
 
-const warning = { ink: 'coral', wash: 'coralWash' } as const;
-
-const looks: Record<DeviceHealth, { ink: Hue; wash: Hue }> = {
-    protected: { ink: 'green', wash: 'greenWash' },
-    locked: { ink: 'muted', wash: 'raised' },
-    silent: warning,
-    blockingOff: warning,
-    privateWindowsUncovered: warning,
+const inks: Record<DeviceHealth, Accent | 'muted'> = {
+    protected: 'green',
+    locked: 'muted',
+    silent: 'coral',
+    blockingOff: 'coral',
+    privateWindowsUncovered: 'coral',
 };
 
 export default DeviceCard;

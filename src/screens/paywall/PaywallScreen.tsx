@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Ebb from '../../components/Ebb';
-import Glyph from '../../components/Glyph';
+import Fact from '../../components/Fact';
 import GlyphButton from '../../components/GlyphButton';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
@@ -35,15 +35,13 @@ const PaywallScreen: FC<ScreenProps<'Paywall'>> = ({ navigation }) => {
                     {t('headline')}
                 </Text>
                 {BENEFITS.map(({ name, glyph, accent }) => (
-                    <Box key={name} flexDirection="row" alignItems="flex-start" gap="m">
-                        <Box padding="s" borderRadius="pill" backgroundColor={`${accent}Wash`}>
-                            <Glyph shape={glyph} color={accent} />
-                        </Box>
-                        <Box accessible flex={1}>
-                            <Text variant="strong">{t(`benefits.${name}.title`)}</Text>
-                            <Text variant="caption">{t(`benefits.${name}.body`)}</Text>
-                        </Box>
-                    </Box>
+                    <Fact
+                        key={name}
+                        glyph={glyph}
+                        accent={accent}
+                        title={t(`benefits.${name}.title`)}
+                        text={t(`benefits.${name}.body`)}
+                    />
                 ))}
                 <Text variant="caption">{t('free')}</Text>
             </Box>

@@ -5,7 +5,6 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import Box from '../../components/Box';
 import GlyphButton from '../../components/GlyphButton';
 import RowCard from '../../components/RowCard';
 import Text from '../../components/Text';
@@ -27,22 +26,20 @@ const HistoryRow: FC<HistoryRowProps> = ({ entry, timeZone, revealed, onDelete }
     const when = formatInstant(timeOfEntry(entry), isSlip ? entry.timezone : timeZone, 'dateAndTime');
     const secret = isSlip ? entry.note : entry.triggerDomain;
     return (
-        <Box paddingHorizontal="m" paddingBottom="s">
-            <RowCard
-                {...looks[kind]}
-                title={what}
-                detail={isSlip ? when : `${when} · ${t(`history.sources.${entry.source}`)}`}
-                trailing={
-                    <GlyphButton
-                        glyph={Trash}
-                        color="muted"
-                        label={t('history.deleteLabel', { what, when })}
-                        onPress={() => onDelete(entry)}
-                    />
-                }>
-                {revealed && secret !== null && <Text>{secret}</Text>}
-            </RowCard>
-        </Box>
+        <RowCard
+            {...looks[kind]}
+            title={what}
+            detail={isSlip ? when : `${when} · ${t(`history.sources.${entry.source}`)}`}
+            trailing={
+                <GlyphButton
+                    glyph={Trash}
+                    color="muted"
+                    label={t('history.deleteLabel', { what, when })}
+                    onPress={() => onDelete(entry)}
+                />
+            }>
+            {revealed && secret !== null && <Text>{secret}</Text>}
+        </RowCard>
     );
 };
 

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Eye from 'lucide-react-native/icons/eye';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import Box from '../../components/Box';
+import CardList from '../../components/CardList';
 import ConfirmPopup from '../../components/ConfirmPopup';
 import EmptyState from '../../components/EmptyState';
 import SwitchRow from '../../components/SwitchRow';
@@ -29,24 +28,15 @@ const HistoryView: FC = () => {
             {entries.length === 0 ? (
                 <EmptyState glyph={List} title={t('history.empty')} body={t('history.emptyBody')} />
             ) : (
-                <FlashList
-                    data={entries}
-                    keyExtractor={entry => entry.id}
-                    maintainVisibleContentPosition={{ disabled: true }}
-                    ListHeaderComponent={
-                        <Box paddingHorizontal="m" paddingTop="xs" paddingBottom="l">
-                            <SwitchRow
-                                glyph={Eye}
-                                title={t('history.showDetails')}
-                                value={revealed}
-                                onChange={setRevealed}
-                            />
-                        </Box>
-                    }
-                    renderItem={({ item }) => (
-                        <HistoryRow entry={item} timeZone={timezone} revealed={revealed} onDelete={setToDelete} />
-                    )}
-                />
+                <CardList
+                    underSwitcher
+                    items={entries}
+                    keyOf={entry => entry.id}
+                    renderCard={entry => (
+                        <HistoryRow entry={entry} timeZone={timezone} revealed={revealed} onDelete={setToDelete} />
+                    )}>
+                    <SwitchRow glyph={Eye} title={t('history.showDetails')} value={revealed} onChange={setRevealed} />
+                </CardList>
             )}
             {toDelete && (
                 <ConfirmPopup

@@ -32,12 +32,14 @@ const MonthCalendar: FC<MonthCalendarProps> = ({ ledger }) => {
                     {formatDay(first, 'month')}
                 </Text>
                 <GlyphButton
+                    repeats
                     glyph={ChevronLeft}
                     label={t('calendar.earlier')}
                     disabled={first <= earliest}
                     onPress={() => setOffset(offset - 1)}
                 />
                 <GlyphButton
+                    repeats
                     glyph={ChevronRight}
                     label={t('calendar.later')}
                     disabled={offset === 0}

@@ -73,13 +73,14 @@ const ByHour: FC<Patterns> = ({ byHour }) => {
 const ByWeekday: FC<Patterns> = ({ byWeekday }) => {
     const { t } = useTranslation('progress');
     const most = Math.max(...byWeekday);
+    const tied = byWeekday.indexOf(most) !== byWeekday.lastIndexOf(most);
     const bars = byWeekday.map((value, day) => ({
         name: formatWeekday(day, 'weekday'),
         value,
-        stressed: value === most,
+        stressed: value === most && !tied,
     }));
-    const [busiest, tied] = bars.filter(bar => bar.stressed);
-    const summary = busiest && !tied ? t('patterns.busiestDay', { day: busiest.name }) : t('patterns.noBusiestDay');
+    const busiest = bars.find(bar => bar.stressed);
+    const summary = busiest ? t('patterns.busiestDay', { day: busiest.name }) : t('patterns.noBusiestDay');
     return (
         <Finding title={t('patterns.byWeekday')} summary={summary}>
             <BarChart bars={bars} axis={byWeekday.map((_, day) => formatWeekday(day, 'weekdayLetter'))} />

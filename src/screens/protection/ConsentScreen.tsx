@@ -5,7 +5,7 @@ import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
-import Glyph from '../../components/Glyph';
+import Fact from '../../components/Fact';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
@@ -58,15 +58,13 @@ const ConsentScreen: FC<ScreenProps<'Consent'>> = ({
         <Page title={t(`consent.${permission}.title`)} onBack={navigation.goBack} footer={footer}>
             <Text variant="lead">{t(`consent.${permission}.lead`)}</Text>
             {FACTS.map(({ name, glyph }) => (
-                <Box key={name} flexDirection="row" alignItems="flex-start" gap="m">
-                    <Box padding="s" borderRadius="pill" backgroundColor="blueWash">
-                        <Glyph shape={glyph} color="blue" />
-                    </Box>
-                    <Box flex={1}>
-                        <Text variant="strong">{t(`consent.${permission}.${name}.title`)}</Text>
-                        <Text color="muted">{t(`consent.${permission}.${name}.text`, capacities)}</Text>
-                    </Box>
-                </Box>
+                <Fact
+                    key={name}
+                    prominent
+                    glyph={glyph}
+                    title={t(`consent.${permission}.${name}.title`)}
+                    text={t(`consent.${permission}.${name}.text`, capacities)}
+                />
             ))}
         </Page>
     );

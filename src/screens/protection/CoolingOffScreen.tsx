@@ -1,13 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
-import GlyphButton from '../../components/GlyphButton';
 import Page from '../../components/Page';
 import Stepper from '../../components/Stepper';
+import SwitchRow from '../../components/SwitchRow';
 import Text from '../../components/Text';
 import { changeKey } from '../../core/protection/changes';
 import { LIMITS } from '../../core/records/vocabulary';
@@ -82,14 +81,10 @@ const CoolingOffScreen: FC<ScreenProps<'CoolingOff'>> = ({ navigation }) => {
                                 onPress={() => save(cancelPending(pending.map(entry => entry.change)))}
                             />
                         )}
-                        {pending.some(entry => entry.change.subject === 'rule') && (
-                            <GlyphButton
-                                glyph={revealed ? EyeOff : Eye}
-                                label={t(revealed ? 'blockList:hideNames' : 'blockList:showNames')}
-                                onPress={() => setRevealed(!revealed)}
-                            />
-                        )}
                     </Box>
+                )}
+                {pending.some(entry => entry.change.subject === 'rule') && (
+                    <SwitchRow glyph={Eye} title={t('blockList:showNames')} value={revealed} onChange={setRevealed} />
                 )}
             </CardList>
         </Page>

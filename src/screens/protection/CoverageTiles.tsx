@@ -23,7 +23,7 @@ interface TileProps {
 }
 
 const CoverageTiles: FC = () => {
-    const { t } = useTranslation(['protection', 'blockList', 'coolingOff', 'common']);
+    const { t } = useTranslation(['protection', 'blockList', 'coolingOff', 'devices', 'common']);
     const { categoryOn, coolingOffHours } = useAppSelector(selectPreferences);
     const blocked = useAppSelector(selectRuleDomains).block.length;
     const paused = useAppSelector(selectLayerStatus)?.pausedAppCount ?? 0;
@@ -54,7 +54,7 @@ const CoverageTiles: FC = () => {
             <Tile
                 route="Devices"
                 glyph={Laptop}
-                title={t('tiles.devices')}
+                title={t('devices:title')}
                 detail={t('tiles.browsers', { count: linked })}
             />
         </Grid>

@@ -3,7 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useCallback, useEffect, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import Box from '../../components/Box';
 import Card from '../../components/Card';
 import CardList from '../../components/CardList';
@@ -12,22 +12,21 @@ import Glyph from '../../components/Glyph';
 import Notice from '../../components/Notice';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
+import Waiting from '../../components/Waiting';
 import { useServices } from '../../context/ServicesContext';
 import { isRunning } from '../../core/protection/layers';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useProtection } from '../../hooks/useProtection';
 import { useSystemCall } from '../../hooks/useSystemCall';
 import { pauseApps } from '../../store/protection/layers';
-import { useAppTheme } from '../../theme';
 import type { LauncherApp } from '../../types/protection';
-import LockedNotice from './LockedNotice';
+import LockedNotice from '../paywall/LockedNotice';
 
 const pausedFirst = (apps: LauncherApp[]) => [...apps].sort((a, b) => Number(b.paused) - Number(a.paused));
 
 const LauncherAppList: FC = () => {
     const { t } = useTranslation(['protection', 'common']);
     const { protection } = useServices();
-    const { colors } = useAppTheme();
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const call = useSystemCall();
@@ -68,7 +67,7 @@ const LauncherAppList: FC = () => {
                 <Field label={t('apps.search')} value={search} onChangeText={setSearch} autoCorrect={false} />
             )}
             {apps.length > 0 && shown.length === 0 && <Text color="muted">{t('apps.noMatch')}</Text>}
-            {listing === 'loading' && <ActivityIndicator aria-label={t('common:loading')} color={colors.muted} />}
+            {listing === 'loading' && <Waiting label={t('common:loading')} />}
             {listing === 'failed' && (
                 <Notice
                     accent="coral"

@@ -11,7 +11,7 @@ import { useProtection } from '../../hooks/useProtection';
 import { useSystemCall } from '../../hooks/useSystemCall';
 import type { ScreenProps } from '../../navigation/routes';
 import LauncherAppList from './LauncherAppList';
-import LockedNotice from './LockedNotice';
+import LockedNotice from '../paywall/LockedNotice';
 
 const PausedAppsScreen: FC<ScreenProps<'PausedApps'>> = ({ navigation }) => {
     const { t } = useTranslation('protection');

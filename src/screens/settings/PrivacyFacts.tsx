@@ -3,7 +3,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import RowCard from '../../components/RowCard';
+import Box from '../../components/Box';
+import Fact from '../../components/Fact';
 import Section from '../../components/Section';
 import SiteNamesRow from './SiteNamesRow';
 
@@ -17,15 +18,17 @@ const PrivacyFacts: FC = () => {
     const { t } = useTranslation('settings');
     return (
         <Section title={t('about.privacy')}>
-            {facts.map(([fact, glyph]) => (
-                <RowCard
-                    key={fact}
-                    glyph={glyph}
-                    glyphColor="green"
-                    title={t(`privacy.${fact}.title`)}
-                    detail={t(`privacy.${fact}.body`)}
-                />
-            ))}
+            <Box gap="m" marginVertical="xs">
+                {facts.map(([fact, glyph]) => (
+                    <Fact
+                        key={fact}
+                        glyph={glyph}
+                        accent="green"
+                        title={t(`privacy.${fact}.title`)}
+                        text={t(`privacy.${fact}.body`)}
+                    />
+                ))}
+            </Box>
             <SiteNamesRow />
         </Section>
     );

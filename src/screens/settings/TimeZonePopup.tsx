@@ -22,7 +22,7 @@ const TimeZonePopup: FC<TimeZonePopupProps> = ({ onClose }) => {
     return timezone === deviceZone ? (
         <Popup title={t('timeZone.title')} onClose={onClose}>
             <Text color="muted">{t('timeZone.same', zones)}</Text>
-            <Button label={t('common:done')} onPress={onClose} />
+            <Button variant="outline" label={t('common:close')} onPress={onClose} />
         </Popup>
     ) : (
         <ConfirmPopup

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Section from '../../components/Section';
 import Segments from '../../components/Segments';
@@ -14,17 +12,16 @@ import SwitchRow from '../../components/SwitchRow';
 import type { Tuning } from '../../core/records/types';
 import { SLOTS, TUNING_RANGES, type Slot } from '../../core/records/vocabulary';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { usePro } from '../../hooks/usePro';
 import { useSave } from '../../hooks/useSave';
 import { changeStyle } from '../../store/edits';
 import { selectChosenStyle } from '../../store/selectors';
+import LockedNotice from '../paywall/LockedNotice';
 import CountdownStepper from './CountdownStepper';
 
 const StylesScreen: FC = () => {
-    const { t } = useTranslation(['styles', 'common']);
+    const { t } = useTranslation('styles');
     const navigation = useNavigation();
     const save = useSave();
-    const pro = usePro();
     const [slot, setSlot] = useState<Slot>('blocked');
     const setting = useAppSelector(state => selectChosenStyle(state, slot));
     const tune = (changes: Partial<Tuning>) => save(changeStyle(slot, changes));
@@ -48,13 +45,7 @@ const StylesScreen: FC = () => {
 
     return (
         <Page title={t('title')} switcher={switcher} footer={preview}>
-            {!pro && (
-                <Notice
-                    glyph={Lock}
-                    text={t('locked')}
-                    actions={[{ label: t('common:seePlans'), onPress: () => navigation.navigate('Paywall') }]}
-                />
-            )}
+            <LockedNotice text={t('locked')} />
             <StylePicker label={t('style')} value={setting.style} onChange={style => tune({ style })} />
             <Section title={t('tuning')}>
                 <Stepper

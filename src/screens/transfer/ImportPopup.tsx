@@ -26,7 +26,7 @@ const ImportPopup: FC<ImportPopupProps> = ({ picked, onClose }) => {
     const report = (title: string, content: ReactNode) => (
         <Popup title={title} onClose={onClose}>
             {content}
-            <Button label={t('common:close')} onPress={onClose} />
+            <Button variant="outline" label={t('common:close')} onPress={onClose} />
         </Popup>
     );
 

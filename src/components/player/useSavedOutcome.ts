@@ -4,7 +4,7 @@ import type { Outcome } from '../../core/records/vocabulary';
 type SaveStatus = 'pending' | 'saved' | 'failed' | 'retrying';
 
 /** Hands the outcome to the host once, and again each time the user retries after a failure. */
-export const useSave = (
+export const useSavedOutcome = (
     outcome: Outcome | null,
     save: (outcome: Outcome) => Promise<unknown>,
     onSaved: (outcome: Outcome) => void,
