@@ -2,6 +2,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import puppeteer from 'puppeteer-core';
 import { fromRoot } from './paths';
+import { runCommand } from './runCommand';
 import { sealedChromium } from './web/chromium';
 
 // Android needs no bitmap: its launcher icon is the vector in android/app/src/main/res/drawable.
@@ -30,4 +31,4 @@ const main = async () => {
     }
 };
 
-void main();
+void runCommand(main);
