@@ -158,3 +158,24 @@ describe('the clock', () => {
         expect(event).toMatchObject({ outcome: 'resisted', endedAt: event.startedAt });
     });
 });
+
+test('storage from a later version is left alone, and the built-in list still stops a site, with a way on', async () => {
+    const setVersion = version =>
+        extension.evaluate(`chrome.storage.local.get(null).then(stored => chrome.storage.local.set(Object.fromEntries(
+            Object.entries(stored)
+                .filter(([key]) => key.includes('records/'))
+                .map(([key, text]) => [key, text.replace(/^[0-9]+/, ${version})]))))`);
+    await setVersion(99);
+    await extension.evaluate('chrome.storage.session.clear()');
+    await extension.stopBackground();
+
+    const page = await extension.open('https://www.erome.com/');
+    expect(await shownIn(page)).toBe('Unlock blocking');
+    await press(page, 'Continue to the site');
+    await untilShown(page, 'Site');
+
+    await setVersion(1);
+    await extension.stopBackground();
+    await extension.dev('ready');
+    await extension.interrupted();
+});

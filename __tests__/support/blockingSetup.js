@@ -2,7 +2,7 @@ import { startExtension } from './extension';
 import { press, shownIn, until, untilShown } from './extensionPage';
 import { aRule, aStyle } from './records';
 
-export const PRO = { proStatus: 'active', proExpiresAt: null, willRenew: true };
+const PRO = { proStatus: 'active', proExpiresAt: null, willRenew: true };
 export const EXPIRED = { proStatus: 'expired', proExpiresAt: 1, willRenew: false };
 export const BLOCKED_URL = 'https://adult.example/videos/one?from=search';
 

@@ -30,7 +30,7 @@ export const untilClosed = page =>
 const button = name => `[...document.querySelectorAll('button, [role=button]')].find(
     each => (each.getAttribute('aria-label') ?? each.innerText).trim() === ${JSON.stringify(name)})`;
 
-export const isLocked = (page, name) => page.evaluate(`${button(name)}.getAttribute('aria-disabled') === 'true'`);
+const isLocked = (page, name) => page.evaluate(`${button(name)}.getAttribute('aria-disabled') === 'true'`);
 
 /** Clicks where the button is, locked or not. */
 export const tap = async (page, name, options) => {

@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '../../src/core/days/units';
 import { eventOfPlay, type BegunPlay } from '../../src/core/player/begunPlay';
 import { markShown, type Rotation } from '../../src/core/player/plan';
 import { begunPlaySchema, rotationSchema } from '../../src/core/player/schemas';
-import { edited } from '../../src/core/records/merge';
+import { markedSuggestion } from '../../src/core/records/suggestion';
 import type { InterruptionEvent } from '../../src/core/records/types';
 import type { Outcome } from '../../src/core/records/vocabulary';
 import { openDocument } from '../../src/core/storage/document';
@@ -82,8 +82,7 @@ export const serveLedger = (state: Promise<BackgroundState>, switchboard: Switch
         suggest: async domain => {
             const { records } = await state;
             const earlier = records.get('suggestion', domain);
-            const suggestion = earlier ?? { type: 'suggestion', id: domain, deleted: false, updatedAt: 0 };
-            await records.save([edited(suggestion, { deleted: false }, Date.now())]);
+            await records.save([markedSuggestion(earlier, { id: domain, deleted: false }, Date.now())]);
         },
         checkSeen: async () => {
             await (await state).installation.update(current => ({ ...current, checkSeenAt: Date.now() }));

@@ -13,6 +13,21 @@ export interface Policy extends Settings {
     pro: boolean;
 }
 
+/** With storage that cannot be read, the built-in list still stops pages, and Unlock gives a way on. */
+export const POLICY_WITHOUT_STATE: Policy = {
+    source: 'desktop_ext',
+    deviceId: 'unknown',
+    pro: false,
+    proEndsAt: 0,
+    categoryOn: true,
+    safeSearch: false,
+    recordSiteNames: false,
+    block: [],
+    allow: [],
+    styles: DEFAULT_STYLES,
+    reason: null,
+};
+
 export const isProAt = (settings: Settings, now: number): boolean => now < (settings.proEndsAt ?? Infinity);
 
 const ownSettings = ({ records, entitlement, installation }: BackgroundState): Settings => {

@@ -2,7 +2,7 @@ import { createInTurn } from '../../src/core/storage/inTurn';
 import type { Engine } from '../blocking/engine';
 import { createChannel } from '../messaging/channel';
 import type { Switchboard } from '../messaging/switchboard';
-import { isProAt, policyOf, type Policy } from './policy';
+import { isProAt, POLICY_WITHOUT_STATE, policyOf, type Policy } from './policy';
 import { sameJson } from './sameJson';
 import type { BackgroundState } from './state';
 
@@ -54,7 +54,10 @@ export const publishPolicy = (
     const refresh = () =>
         inTurn(async () => {
             published ??= await readPublished();
-            const policy = policyOf(await state, Date.now());
+            const policy = await state.then(
+                opened => policyOf(opened, Date.now()),
+                () => POLICY_WITHOUT_STATE,
+            );
             if (published.policy && published.policyEnforced && sameJson(policy, published.policy)) {
                 return published.policy;
             }

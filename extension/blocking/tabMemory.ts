@@ -23,7 +23,7 @@ export interface Pass {
     hops: number;
 }
 
-export interface TabState {
+interface TabState {
     stop?: Stop;
     pass?: Pass;
 }

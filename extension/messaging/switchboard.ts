@@ -3,9 +3,9 @@ import { askThrough, type Ask, type Channel, type Envelope, type Messages, type 
 import { answerRelayed, relayToMain } from './relay';
 
 /** The tab id of a caller that is not in a tab of this background: the popup, a relay or the background itself. */
-export const NO_TAB = -1;
+const NO_TAB = -1;
 
-export type Handlers<Api extends Messages<Api>> = {
+type Handlers<Api extends Messages<Api>> = {
     [Name in keyof Api]: (
         input: Parameters<Api[Name]>[0],
         tabId: number,

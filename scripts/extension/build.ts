@@ -16,7 +16,7 @@ export const FLAVOURS = {
     dev: { entries: 'dev/extension', outFolder: 'dist/extension-dev' },
 };
 
-export interface BuildOptions {
+interface BuildOptions {
     flavour: keyof typeof FLAVOURS;
     browsers?: readonly BrowserName[];
     /** Gets a folder for each browser and, in a release, a zip for each store. */
@@ -25,7 +25,7 @@ export interface BuildOptions {
     extraFiles?: readonly string[];
 }
 
-export interface BuildReport {
+interface BuildReport {
     outFolder: string;
     skipped: CompiledList['skipped'];
     /** Listed sites that Safari has no room for. */

@@ -7,7 +7,7 @@ import { sealedChromium } from '../../web/chromium';
 
 export type DrivenBrowser = 'chrome' | 'firefox';
 
-export interface LaunchOptions {
+interface LaunchOptions {
     /** An unpacked extension. */
     folder: string;
     /** The loopback server that every host name leads to. */
