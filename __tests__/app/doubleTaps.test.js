@@ -1,3 +1,4 @@
+import { SECOND } from '../../src/core/days/units';
 import { setUpPhones } from '../support/phone';
 import { expectStored, tapThrough } from '../support/phoneProtection';
 import { aStyle } from '../support/records';
@@ -12,6 +13,25 @@ test('a double tap neither logs a slip nor answers the player', async () => {
     await phone.doubleTap('Preview', 'Choose whenever you like');
     await phone.tap('Close');
     expect(await phone.stored('slip')).toEqual([]);
+});
+
+test('a double tap on the widget is one play, and one on Done opens no tab', async () => {
+    const link = 'ebbline://panic?source=widget';
+    const phone = await openPhone({ link });
+    await phone.see('You can choose in 5 seconds');
+    await phone.control('Open link', link);
+    await phone.pass(5 * SECOND);
+    await phone.tap("I'm good");
+    await phone.see('Done');
+
+    await phone.control('Open link', link);
+    await phone.see('You can choose in 5 seconds');
+    await phone.control('Open link', link);
+    await phone.pass(5 * SECOND);
+    await phone.tap("I'm good");
+    await phone.doubleTap('Done', 'I slipped');
+    await phone.see(/^Urges resisted: 2/);
+    await expectStored(phone, 'event', [{ outcome: 'resisted' }, { outcome: 'resisted' }]);
 });
 
 test('a double tap skips no step of onboarding and answers no disclosure', async () => {

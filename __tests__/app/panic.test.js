@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '../../src/core/days/units';
 import { setUpPhones } from '../support/phone';
 import { eventually } from '../support/phoneDriver';
+import { expectStored } from '../support/phoneProtection';
 import { aStyle } from '../support/records';
 
 const openPhone = setUpPhones();
@@ -8,8 +9,7 @@ const openPhone = setUpPhones();
 const WIDGET = 'ebbline://panic?source=widget';
 const withPanicStyle = (changes, options) => openPhone({ pro: true, records: [aStyle('panic', changes)], ...options });
 const playing = (phone, style) => phone.page.waitForSelector(`[data-testid=player-${style}]`);
-const expectEvents = (phone, events) =>
-    eventually(async () => expect(await phone.stored('event')).toMatchObject(events));
+const expectEvents = (phone, events) => expectStored(phone, 'event', events);
 
 const outwait = async phone => {
     await phone.see(/^You can choose in/);

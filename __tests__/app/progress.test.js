@@ -25,6 +25,7 @@ test('check 6: a slip resets the streak and marks today', async () => {
     await phone.see('0 days clean');
     await phone.tap('Progress');
     await phone.see('Monday, June 15, Today, Slipped');
+    expect(await phone.shows('Dismiss')).toBe(false);
     expect(await phone.shows('Sunday, June 14, Clean')).toBe(true);
 });
 
@@ -131,6 +132,18 @@ test('patterns name the hours, the day and the style, and say where there is too
     ]) {
         expect([finding, await phone.shows(finding)]).toEqual([finding, true]);
     }
+});
+
+test('when two weekdays tie, the chart stresses neither', async () => {
+    const weekends = Array.from({ length: 10 }, (_, index) => anEvent({ startedAt: now - (1 + (index % 2)) * DAY }));
+    const phone = await quitDaysAgo(9, weekends);
+    await phone.tap('Progress');
+    await phone.tap('Patterns');
+    await phone.see('No single day stands out.');
+    const fills = await (
+        await phone.see(/^Monday: 0/)
+    ).$$eval('div', parts => parts.map(part => getComputedStyle(part).backgroundColor));
+    expect(new Set(fills.filter(fill => fill.startsWith('rgb('))).size).toBe(1);
 });
 
 test('a damaged chunk is mended without a word, and losing both copies is told', async () => {

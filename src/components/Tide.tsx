@@ -8,7 +8,7 @@ interface TideProps {
     level: number;
 }
 
-const LOW_WATER = 90;
+const LOW_WATER = 94;
 const HIGH_WATER = 14;
 
 const wave = (height: number, swell: number, shift: number) => `M${-shift} ${height}q20 ${-swell} 40 0t40 0t40 0t40 0`;

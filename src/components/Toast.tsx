@@ -47,7 +47,7 @@ const Toast: FC<ToastProps> = ({ text, tone, onDismiss }) => {
 };
 
 const styles = StyleSheet.create({
-    toast: { position: 'absolute', left: 10, right: 10, flexDirection: 'row', alignItems: 'center' },
+    toast: { position: 'absolute', left: 16, right: 16, flexDirection: 'row', alignItems: 'center' },
 });
 
 export default Toast;

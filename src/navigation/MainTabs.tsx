@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Box from '../components/Box';
 import Glyph, { type GlyphShape } from '../components/Glyph';
+import Tappable from '../components/Tappable';
 import { useAppDispatch } from '../hooks/useAppStore';
 import HomeScreen from '../screens/home/HomeScreen';
 import ProgressScreen from '../screens/progress/ProgressScreen';
@@ -32,6 +33,20 @@ const glyphOf =
             <Glyph shape={shape} color={focused ? 'blue' : 'muted'} />
         </Box>
     );
+
+// As a Tappable, a tab is not opened by the second half of a double tap on the button that lay over it.
+const tabBarButton: BottomTabNavigationOptions['tabBarButton'] = tab => (
+    <Tappable
+        role={tab.role}
+        aria-label={tab['aria-label']}
+        aria-selected={tab['aria-selected']}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={tab.accessibilityLargeContentTitle}
+        style={tab.style}
+        onPress={tab.onPress}>
+        {tab.children}
+    </Tappable>
+);
 
 const tabs = [
     { name: 'Home', component: HomeScreen, tabBarIcon: glyphOf(House) },
@@ -58,6 +73,7 @@ const MainTabs: FC = () => {
             screenListeners={{ tabPress: () => dispatch(dismissNews) }}
             screenOptions={{
                 headerShown: false,
+                tabBarButton,
                 tabBarAllowFontScaling: false,
                 tabBarLabelPosition: 'below-icon',
                 tabBarLabelStyle: styles.label,

@@ -1,16 +1,20 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { readAppLink } from '../core/appLinks';
+import { SECOND } from '../core/days/units';
 import { useOnForeground } from '../hooks/useOnForeground';
 import type { AppRoutes } from './routes';
 
 const PASSING_SCREENS = ['Player', 'Browser', 'Unlock'] as const;
+const SAME_PANIC_WITHIN = 2 * SECOND;
 
 /** Opens the player for a widget tap or for something that a protection layer stopped. */
 export const useIncomingInterruptions = (): void => {
     const { device, links, protection } = useServices();
     const navigation = useNavigation();
+    // At launch, only the widget's player can be lying over this screen.
+    const lastPanicAt = useRef(navigation.isFocused() ? -Infinity : performance.now());
 
     // An earlier player or site is dropped rather than covered, so Back can never reveal it.
     const show = <Name extends (typeof PASSING_SCREENS)[number]>(name: Name, params: AppRoutes[Name]) =>
@@ -38,7 +42,11 @@ export const useIncomingInterruptions = (): void => {
     const follow = useEffectEvent((url: string) => {
         const link = readAppLink(url);
         if (link?.kind === 'panic') {
-            show('Player', link);
+            // A double tap on the widget sends its link twice.
+            if (performance.now() - lastPanicAt.current >= SAME_PANIC_WITHIN) {
+                lastPanicAt.current = performance.now();
+                show('Player', link);
+            }
         } else if (link) {
             void takeWaiting();
         }

@@ -207,4 +207,9 @@ test('a browser is linked by a code, shows its real state, and can be renamed an
     await phone.tap('Unlink');
     await eventually(() => expect(pullRecords(browser)).rejects.toMatchObject({ reason: 'link-revoked' }));
     await phone.seeGone(name);
+
+    // The server trims a time from a clock that runs ahead, which must not make the phone in hand look silent.
+    await phone.pass(3 * DAY);
+    await phone.see('Last seen 6 days ago');
+    await phone.see(/^Preview phone\nBlocking is off\nThis phone$/);
 });

@@ -5,7 +5,7 @@ export const blockList = {
     showNames: 'Show names',
     add: {
         label: { block: 'Block a site', allow: 'Allow a site' },
-        placeholder: 'example.com, or paste several',
+        placeholder: 'example.com',
         submit: 'Add',
         submitTo: { block: 'Add to Blocked', allow: 'Add to Allowed' },
         move: { block: 'Move to Blocked', allow: 'Move to Allowed' },

@@ -27,7 +27,7 @@ export const common = {
     storageDamaged: 'Part of the history on this phone was damaged. Anything that had synced will come back.',
     launchFailed: {
         title: 'Your records couldn’t be opened',
-        body: 'Nothing has been changed. Try again, or restart your phone.',
+        body: 'Nothing has been changed. Try again, update Ebbline or restart your phone.',
     },
     discard: { title: 'Discard what you wrote?', confirm: 'Discard', keep: 'Keep writing' },
     span: {

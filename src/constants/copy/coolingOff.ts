@@ -1,7 +1,7 @@
 export const coolingOff = {
     title: 'Cooling-off',
     lead: 'Changes that loosen your protection wait before they take effect. Tightening is always instant.',
-    covers: 'These wait: allowing a site, removing a block, a shorter countdown, and turning off the built-in list, SafeSearch or cooling-off itself.',
+    covers: 'What waits: allowing a site, removing a block, a shorter countdown, and turning off the built-in list, SafeSearch or cooling-off itself.',
     honest: 'It’s friction, not a lock. “Open anyway” stays, and layers and paused apps can still be turned off at once.',
     wait: 'Wait',
     hours: '{{count}} h',

@@ -27,8 +27,9 @@ const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
     const { t } = useTranslation(['common', 'devices']);
     const dispatch = useAppDispatch();
     const now = useNow();
-    const health = deviceHealth(device, usePro(), now);
     const isHere = useAppSelector(state => selectIsOnThisPhone(state, device));
+    const isThisPhone = isHere && device.kind === 'phone';
+    const health = deviceHealth(isThisPhone ? { ...device, lastSeenAt: now } : device, usePro(), now);
     const [asking, setAsking] = useState<'rename' | 'part' | null>(null);
     const close = () => setAsking(null);
     const { id, kind, label: name } = device;
@@ -45,7 +46,7 @@ const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
                         {t(`devices:health.${health}`)}
                     </Text>
                     <Text variant="caption">
-                        {isHere && kind === 'phone'
+                        {isThisPhone
                             ? t('devices:thisPhone')
                             : t('devices:lastSeen', { ago: formatAgo(now - device.lastSeenAt, t) })}
                     </Text>

@@ -34,7 +34,7 @@ const LinkCodePopup: FC<LinkCodePopupProps> = ({ onClose }) => {
     return (
         <Popup title={t('link.action')} onClose={onClose}>
             <Text color="muted">{t('link.steps')}</Text>
-            <Card alignItems="center" justifyContent="center" gap="s" padding="s" minHeight={132}>
+            <Card alignItems="center" justifyContent="center" gap="s" padding="xs" minHeight={132}>
                 {link.state === 'making' && <Waiting label={t('link.making')} />}
                 {link.state === 'ready' && <Code {...link} />}
                 <Problem text={link.state === 'failed' && t(`link.problems.${link.problem}`)} />
@@ -65,7 +65,7 @@ const Code: FC<{ code: string; secondsLeft: number }> = ({ code, secondsLeft }) 
 
 const styles = StyleSheet.create({
     figures: { fontVariant: ['tabular-nums'] },
-    code: { letterSpacing: 1.5 },
+    code: { fontSize: 22, letterSpacing: 0.5 },
 });
 
 export default LinkCodePopup;

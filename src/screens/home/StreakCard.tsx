@@ -21,7 +21,7 @@ const StreakCard: FC<StreakCardProps> = ({ streak, timeZone }) => {
     const unit = t('daysClean', { count: streak.days });
     return (
         <Card flexGrow={1} padding="none" borderRadius="l" overflow="hidden">
-            <Box flexGrow={1} padding="s" justifyContent="center">
+            <Box flexGrow={1} padding="s" paddingBottom="m" justifyContent="center">
                 <Tide level={next?.progress ?? 1} />
                 <Box accessible role="group" aria-label={`${streak.days} ${unit}`} alignItems="center">
                     <Text variant="display" maxFontSizeMultiplier={1.2}>
