@@ -1,6 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { MINUTE } from '../../src/core/days/units';
 import { MAX_LIST_BYTES } from '../../src/core/protection/readList';
 import { setUpPhones } from '../support/phone';
 import { expectSnapshot, expectStored, tapThrough, withBrowserLayer } from '../support/phoneProtection';
@@ -90,6 +91,19 @@ test('"Not an adult site?" allows nothing until it is confirmed in the editor', 
     await tapThrough(phone, 'Close', '1 site to review', 'Allow it');
     await expectSnapshot(phone, { allow: ['free-porn-videos.example'] });
     await expectStored(phone, 'suggestion', [{ deleted: true }, { deleted: true }]);
+});
+
+test('a row can leave the list while the others are still being measured', async () => {
+    const phone = await openEditor([aSuggestion('a.example'), aSuggestion('b.example')]);
+    await phone.see('2 sites to review');
+    await phone.page.evaluate(lag => {
+        const start = window.setTimeout;
+        window.setTimeout = (job, delay) => start(job, delay || lag);
+    }, MINUTE);
+    await tapThrough(phone, '2 sites to review', 'Keep it blocked');
+    await phone.seeGone('a.example');
+    await phone.pass(MINUTE);
+    await phone.see('b.example');
 });
 
 test('an import shows what it will add and skip before it saves, and refuses what is too big', async () => {

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, useRef, type FC, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import Box from './Box';
 
 interface CardListProps<Item> {
@@ -17,6 +18,7 @@ const CardList = <Item,>({ items, keyOf, renderCard, underSwitcher, children }: 
     <FlashList
         data={items}
         keyExtractor={keyOf}
+        CellRendererComponent={Cell}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
@@ -31,5 +33,17 @@ const CardList = <Item,>({ items, keyOf, renderCard, underSwitcher, children }: 
         )}
     />
 );
+
+/** Drops a measurement that arrives after its row has moved: FlashList throws if the list has since got shorter. */
+const Cell: FC<ViewProps & { index: number }> = ({ index, onLayout, ...view }) => {
+    const place = useRef<number | null>(index);
+    useLayoutEffect(() => {
+        place.current = index;
+        return () => {
+            place.current = null;
+        };
+    }, [index]);
+    return <View {...view} onLayout={event => place.current === index && onLayout?.(event)} />;
+};
 
 export default CardList;

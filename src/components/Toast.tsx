@@ -21,6 +21,7 @@ interface ToastProps {
 const Toast: FC<ToastProps> = ({ text, tone, onDismiss }) => {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
+    const accent = tone === 'problem' ? 'coral' : 'blue';
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(text);
@@ -30,8 +31,8 @@ const Toast: FC<ToastProps> = ({ text, tone, onDismiss }) => {
 
     return (
         <Card
-            backgroundColor="raised"
-            borderColor={tone === 'problem' ? 'coral' : 'outline'}
+            backgroundColor={`${accent}Wash`}
+            borderColor={accent}
             padding="xs"
             paddingLeft="m"
             marginTop="s"

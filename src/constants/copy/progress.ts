@@ -54,7 +54,7 @@ export const progress = {
         trend: 'Week by week',
         trendSummary: '{{latest}} in the last 7 days, {{previous}} in the 7 before.',
         trendTooEarly: 'A trend needs more than a week of history.',
-        byStyle: 'What ends in “I’m good”',
+        byStyle: "What ends in “I'm good”",
         styleRate: '{{percent}}% · {{resisted, number}} of {{plays, number}}',
         styleTooFew: 'Too few plays to say',
     },

@@ -5,6 +5,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Trash from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import Box from '../../components/Box';
 import GlyphButton from '../../components/GlyphButton';
 import RowCard from '../../components/RowCard';
 import Text from '../../components/Text';
@@ -29,7 +30,7 @@ const HistoryRow: FC<HistoryRowProps> = ({ entry, timeZone, revealed, onDelete }
         <RowCard
             {...looks[kind]}
             title={what}
-            detail={isSlip ? when : `${when} · ${t(`history.sources.${entry.source}`)}`}
+
             trailing={
                 <GlyphButton
                     glyph={Trash}
@@ -38,6 +39,10 @@ const HistoryRow: FC<HistoryRowProps> = ({ entry, timeZone, revealed, onDelete }
                     onPress={() => onDelete(entry)}
                 />
             }>
+            <Box flexDirection="row" flexWrap="wrap" columnGap="s">
+                <Text variant="caption">{when}</Text>
+                {!isSlip && <Text variant="label">{t(`history.sources.${entry.source}`)}</Text>}
+            </Box>
             {revealed && secret !== null && <Text>{secret}</Text>}
         </RowCard>
     );
