@@ -12,7 +12,7 @@ void runCommand(async () => {
     }
     const emulators = await startEmulators();
     try {
-        for (const script of ['blocklist:compile', 'lint', 'typecheck', 'build:preview']) {
+        for (const script of ['build:preview', 'lint', 'typecheck']) {
             await runStep(`npm run ${script}`);
         }
         await runStep(`jest --maxWorkers ${workers} --selectProjects unit server app extension`);

@@ -1,8 +1,8 @@
+import { ACTIVE_PRO } from '../../dev/seed/activePro';
 import { startExtension } from './extension';
 import { press, shownIn, until, untilShown } from './extensionPage';
 import { aRule, aStyle } from './records';
 
-const PRO = { proStatus: 'active', proExpiresAt: null, willRenew: true };
 export const EXPIRED = { proStatus: 'expired', proExpiresAt: 1, willRenew: false };
 export const BLOCKED_URL = 'https://adult.example/videos/one?from=search';
 
@@ -46,7 +46,7 @@ export const browserForBlocking = options => {
         await extension.closeTabs();
         await until(async () => (await begunPlays()) === 0, 'the last plays to end');
         await extension.dev('clearRecords');
-        await extension.dev('setEntitlement', PRO);
+        await extension.dev('setEntitlement', ACTIVE_PRO);
         await extension.save(
             aRule('adult.example'),
             ...['blocked', 'panic'].map(slot => aStyle(slot, { openAnywayDelaySec: 0 })),

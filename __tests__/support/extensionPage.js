@@ -33,7 +33,7 @@ const button = name => `[...document.querySelectorAll('button, [role=button]')].
 const isLocked = (page, name) => page.evaluate(`${button(name)}.getAttribute('aria-disabled') === 'true'`);
 
 /** Clicks where the button is, locked or not. */
-export const tap = async (page, name, options) => {
+const tap = async (page, name, options) => {
     const { x, y, width, height } = await until(
         () =>
             page.evaluate(

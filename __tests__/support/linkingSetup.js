@@ -7,7 +7,7 @@ import { BROWSER, runBuild, scratchFolder } from './extensionBuild';
 import { press, until, untilReplaced, untilText } from './extensionPage';
 import { aStyle } from './records';
 
-export const NO_DELAYS = ['blocked', 'panic'].map(slot => aStyle(slot, { style: 'stoic', openAnywayDelaySec: 0 }));
+const NO_DELAYS = ['blocked', 'panic'].map(slot => aStyle(slot, { style: 'stoic', openAnywayDelaySec: 0 }));
 
 /** Replaces what the first-run page's field holds, and presses Enter. */
 export const enterCode = async (page, code) => {

@@ -1,3 +1,4 @@
+import { ACTIVE_PRO } from '../../dev/seed/activePro';
 import { NEW_ACCOUNT } from '../../functions/decisions/account';
 import { addLink, noteHeartbeat } from '../../functions/decisions/devices';
 import { Ledger } from '../../functions/decisions/ledger';
@@ -5,7 +6,6 @@ import { answerPull } from '../../functions/decisions/pull';
 import { applyPush, readRecords } from '../../functions/decisions/push';
 import { isDeletion } from '../../src/core/sync/travel';
 
-const ACTIVE = { proStatus: 'active', proExpiresAt: null, willRenew: true };
 const EXPIRED = { proStatus: 'expired', proExpiresAt: 1, willRenew: false };
 
 const overTheWire = value => JSON.parse(JSON.stringify(value));
@@ -31,10 +31,10 @@ export const memoryServer = ({ pageSize } = {}) => {
 
     const backend = {
         now: Date.UTC(2026, 0, 1),
-        account: { ...NEW_ACCOUNT, entitlement: ACTIVE },
+        account: { ...NEW_ACCOUNT, entitlement: ACTIVE_PRO },
         records,
         setPro: on => {
-            backend.account = { ...backend.account, entitlement: on ? ACTIVE : EXPIRED };
+            backend.account = { ...backend.account, entitlement: on ? ACTIVE_PRO : EXPIRED };
         },
         /** Gives the function that restores the backup. */
         backUp: () => {

@@ -1,12 +1,11 @@
 import puppeteer from 'puppeteer-core';
+import { ACTIVE_PRO } from '../../dev/seed/activePro';
 import { seededRandom } from '../../dev/seed/seededRandom';
 import { install } from '../../scripts/preview/install';
 import { serveBuiltPreview } from '../../scripts/preview/site';
 import { sealedChromium } from '../../scripts/web/chromium';
 import { installClock } from './phoneClock';
 import { driverFor } from './phoneDriver';
-
-const ACTIVE = { proStatus: 'active', proExpiresAt: null, willRenew: true };
 
 const DRAWS = Array.from({ length: 1000 }, seededRandom(20260615));
 
@@ -56,7 +55,7 @@ export const setUpPhones = () => {
         ]);
         await install(page, site.origin, {
             ...contents,
-            documents: { ...(pro && { entitlement: ACTIVE }), ...contents.documents },
+            documents: { ...(pro && { entitlement: ACTIVE_PRO }), ...contents.documents },
         });
         const phone = driverFor(page, site.origin);
         await phone.restart(link);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ACTIVE_PRO } from '../seed/activePro';
 import type { AuthService } from '../../extension/account/auth';
 import { browserStorage } from '../../extension/background/browserStorage';
 import { startBackground } from '../../extension/background/startBackground';
@@ -30,7 +31,7 @@ const seed = async ({ records, entitlement }: BackgroundState) => {
     const seeded = await openDocument(browserStorage, 'devSeeded', z.boolean(), false);
     if (!seeded.get()) {
         await records.transact(() => [{ record: DEMO_RULE, pending: false }]);
-        await entitlement.update(() => ({ proStatus: 'active', proExpiresAt: null, willRenew: true }));
+        await entitlement.update(() => ACTIVE_PRO);
         await seeded.update(() => true);
     }
 };

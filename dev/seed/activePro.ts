@@ -1,0 +1,3 @@
+import type { Entitlement } from '../../src/core/records/types';
+
+export const ACTIVE_PRO: Entitlement = { proStatus: 'active', proExpiresAt: null, willRenew: true };
