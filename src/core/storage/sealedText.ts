@@ -3,9 +3,10 @@ const STORAGE_VERSION = 1;
 // The stored form is a header line, "<version> <checksum>", and a JSON array with one item a line.
 // One parse reads an intact value, and the whole lines of a damaged one can still be saved.
 
-const checksum = (text: string): string => {
+// It takes an offset because a slice of a string is slower to walk than the string itself.
+const checksum = (text: string, from = 0): string => {
     let hash = 0x811c9dc5 | 0;
-    for (let index = 0; index < text.length; index++) {
+    for (let index = from; index < text.length; index++) {
         hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
     }
     return (hash >>> 0).toString(16);
@@ -19,8 +20,9 @@ export const seal = (items: readonly unknown[]): string => {
 /** The version that wrote the text, and its body. Null when it is missing or is not what was written. */
 const intact = (text: string | null | undefined): { version: number; body: string } | null => {
     const [header, version, sum] = /^(\d+) (\w+)\n/.exec(text ?? '') ?? [];
-    const body = text?.slice(header?.length) ?? '';
-    return sum === checksum(body) ? { version: Number(version), body } : null;
+    return text && header && sum === checksum(text, header.length)
+        ? { version: Number(version), body: text.slice(header.length) }
+        : null;
 };
 
 export const unseal = (text: string | null | undefined): unknown[] | null => {
