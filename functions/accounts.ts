@@ -16,7 +16,7 @@ import {
     RECORDS,
     userDocument,
 } from './documents';
-import { eraseAccount } from './handlers/deletion';
+import { purgeAccount } from './handlers/deletion';
 
 type Party = Pick<Caller, 'userId' | 'linkId'>;
 type RecordName = Pick<SyncedRecord, 'type' | 'id'>;
@@ -54,8 +54,8 @@ export const openAccount = async (context: Context): Promise<Account> => {
     const { auth, db, caller } = context;
     const user = await userDocument(db, caller.userId).get();
     if (user.get('closing')) {
-        // A deletion that was cut short is finished by whoever calls next.
-        await eraseAccount(context, caller.userId);
+        // The next request resumes an interrupted deletion.
+        await purgeAccount(context, user);
     }
     if (caller.linkId !== null && !user.get('links')?.includes(caller.linkId)) {
         // An unlinked browser can bring its id back for an hour, by signing in with its custom token again.

@@ -7,7 +7,7 @@ import { ServerError } from '../src/core/sync/failures';
 import { FUNCTIONS_REGION, type CallName } from '../src/core/sync/protocol';
 import { identifyCaller } from './callers';
 import type { Backend, Handler } from './context';
-import { deleteAccount, eraseLeftovers } from './handlers/deletion';
+import { deleteAccount, handleAuthUserDeletion } from './handlers/deletion';
 import { createLinkCode, redeemLinkCode, revokeLink, sendHeartbeat } from './handlers/links';
 import { verifyPurchase } from './handlers/purchases';
 import { exportData, pullChanges, pushChanges } from './handlers/sync';
@@ -63,6 +63,6 @@ export const createFunctions = (verifiers: Verifiers, secrets: CallableOptions['
         eraseDeletedUser: region(FUNCTIONS_REGION)
             .runWith({ failurePolicy: true, timeoutSeconds: DELETION_SECONDS })
             .auth.user()
-            .onDelete(({ uid }) => eraseLeftovers(backend, uid)),
+            .onDelete(({ uid }) => handleAuthUserDeletion(backend, uid)),
     } satisfies Record<CallName | 'eraseDeletedUser', unknown>;
 };

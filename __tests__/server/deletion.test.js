@@ -1,5 +1,5 @@
 import { callAuth } from '../../dev/emulatorAuth';
-import { deleteAccount } from '../../functions/handlers/deletion';
+import { deleteAccount, handleAuthUserDeletion } from '../../functions/handlers/deletion';
 import { pushChanges } from '../../functions/handlers/sync';
 import { FIRST_CURSOR, SYNC_LIMITS } from '../../src/core/sync/protocol';
 import {
@@ -22,6 +22,8 @@ beforeEach(async () => {
     browser = await linkedBrowser(account);
     code = await makeLinkCode(account);
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 const home = () => db.doc(`users/${account.uid}`);
 
@@ -71,6 +73,21 @@ test('a deletion that was cut short is finished at the next contact', async () =
     await expect(deleteAccount({}, contextSignedInAt(Date.now()))).rejects.toThrow('Killed');
     expect(await outcomeOf(pullRecords(account))).toBe('account-deleted');
     await expectNothingLeft();
+});
+
+test('the Auth trigger does not recreate a user document that a concurrent deletion removes', async () => {
+    const runTransaction = db.runTransaction.bind(db);
+    let documentsAfterTransaction;
+    jest.spyOn(db, 'runTransaction').mockImplementationOnce(async updateFunction => {
+        await account.server.deleteAccount({});
+        const result = await runTransaction(updateFunction);
+        documentsAfterTransaction = await documentsOf(account);
+        return result;
+    });
+
+    await handleAuthUserDeletion({ auth, db }, account.uid);
+
+    expect(documentsAfterTransaction).toEqual({});
 });
 
 test("deleting the user through Firebase Auth alone also erases the account's documents", async () => {

@@ -1,4 +1,4 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
 import { ServerError } from '../../src/core/sync/failures';
 import { SYNC_LIMITS } from '../../src/core/sync/protocol';
 import { deleteAuthUsers } from '../authUsers';
@@ -16,33 +16,53 @@ const deleteAll = async (documents: Query): Promise<void> => {
     }
 };
 
-/** Safe to repeat and to cut short: the mark stops every write, and it is the last thing to go. */
-export const eraseAccount = async ({ auth, db }: Backend, userId: string): Promise<void> => {
-    const home = userDocument(db, userId);
-    const links = await db.runTransaction(async transaction => {
-        const linked: string[] = (await transaction.get(home)).get('links') ?? [];
-        transaction.set(home, { closing: true, links: linked });
-        return linked;
-    });
-    await deleteAuthUsers(auth, links);
-    for (const collection of await home.listCollections()) {
+const getLinkIds = (userSnapshot: DocumentSnapshot): string[] => userSnapshot.get('links') ?? [];
+
+/** Replaces the user document with a `closing` marker, which makes every later write to the account fail. */
+const writeClosingMarker = (transaction: Transaction, userSnapshot: DocumentSnapshot): void => {
+    transaction.set(userSnapshot.ref, { closing: true, links: getLinkIds(userSnapshot) });
+};
+
+/**
+ * Deletes the Auth users and documents of an account that has a `closing` marker. It only deletes, so concurrent calls
+ * are safe. The marker is deleted last, so an interrupted call can be resumed.
+ */
+export const purgeAccount = async ({ auth }: Backend, userSnapshot: DocumentSnapshot): Promise<void> => {
+    await deleteAuthUsers(auth, getLinkIds(userSnapshot));
+    for (const collection of await userSnapshot.ref.listCollections()) {
         await deleteAll(collection);
     }
-    await deleteAuthUsers(auth, [userId]);
-    await home.delete();
+    await deleteAuthUsers(auth, [userSnapshot.id]);
+    await userSnapshot.ref.delete();
 };
 
 export const deleteAccount: Handler<'deleteAccount'> = async (_request, context) => {
-    if (context.now - context.caller.signedInAt > SYNC_LIMITS.recentSignIn) {
+    const { db, caller, now } = context;
+    if (now - caller.signedInAt > SYNC_LIMITS.recentSignIn) {
         throw new ServerError('recent-sign-in-required');
     }
-    await eraseAccount(context, context.caller.userId);
+    const userSnapshot = await db.runTransaction(async transaction => {
+        const snapshot = await transaction.get(userDocument(db, caller.userId));
+        writeClosingMarker(transaction, snapshot);
+        return snapshot;
+    });
+    await purgeAccount(context, userSnapshot);
     return {};
 };
 
-/** For a user deleted through Firebase Auth itself: by `deleteUser` on a device, or in the console. */
-export const eraseLeftovers = async (backend: Backend, userId: string): Promise<void> => {
-    if ((await userDocument(backend.db, userId).get()).exists) {
-        await eraseAccount(backend, userId);
+/**
+ * Handles Auth's `onDelete` trigger. `purgeAccount` fires it too, so the existence check and the write share one
+ * transaction: otherwise the marker could recreate a user document that was deleted between them.
+ */
+export const handleAuthUserDeletion = async (backend: Backend, userId: string): Promise<void> => {
+    const userSnapshot = await backend.db.runTransaction(async transaction => {
+        const snapshot = await transaction.get(userDocument(backend.db, userId));
+        if (snapshot.exists) {
+            writeClosingMarker(transaction, snapshot);
+        }
+        return snapshot;
+    });
+    if (userSnapshot.exists) {
+        await purgeAccount(backend, userSnapshot);
     }
 };
