@@ -1,7 +1,7 @@
+import { retryUntilSuccess } from '../../scripts/polling';
 import { DAY, MINUTE, SECOND } from '../../src/core/days/units';
 import { setUpPhones } from '../support/phone';
 import { buyPro, signIn } from '../support/phoneAccount';
-import { eventually } from '../support/phoneDriver';
 import { expectOutside, expectSnapshot, expectStored, tapThrough, withBrowserLayer } from '../support/phoneProtection';
 import { anEvent, aProfile, aReason, aRule, aStyle } from '../support/records';
 
@@ -117,7 +117,7 @@ test('the queue is kept until it is stored, and a bad entry holds nothing up', a
     await phone.control('Storage: free');
     await phone.leave();
     await phone.comeBack();
-    await eventually(async () => expect(await phone.knob('queue')).toEqual([]));
+    await retryUntilSuccess(async () => expect(await phone.knob('queue')).toEqual([]));
     await expectStored(phone, 'event', [{ id: 'good' }]);
     await expectStored(phone, 'suggestion', [{ id: 'art.example' }]);
     await phone.seeGone('Your latest changes aren’t in effect');
@@ -158,7 +158,7 @@ test('buying Pro starts the layers, and signing out clears them', async () => {
     await phone.tap('Sign out');
     await phone.see('Sign out?');
     await phone.tap(/^Sign out/);
-    await eventually(async () => expect(await phone.knob('snapshot')).toBeNull());
+    await retryUntilSuccess(async () => expect(await phone.knob('snapshot')).toBeNull());
     expect([await phone.knob('filterLayer'), await phone.knob('pausedApps')]).toEqual(['off', []]);
     expect(await phone.stored('device')).toEqual([]);
 });

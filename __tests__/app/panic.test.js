@@ -1,6 +1,6 @@
+import { retryUntilSuccess } from '../../scripts/polling';
 import { HOUR, MINUTE, SECOND } from '../../src/core/days/units';
 import { setUpPhones } from '../support/phone';
-import { eventually } from '../support/phoneDriver';
 import { expectStored } from '../support/phoneProtection';
 import { aStyle } from '../support/records';
 
@@ -63,9 +63,9 @@ test('closing the player, or killing the app, gives one abandoned event each', a
     await phone.tap('Panic');
     await phone.tap('Close');
     const begun = async () => (await phone.storage.getMany(['documents/plays.json']))['documents/plays.json'];
-    await eventually(async () => expect(await begun()).not.toContain('panic_app'));
+    await retryUntilSuccess(async () => expect(await begun()).not.toContain('panic_app'));
     await phone.tap('Panic');
-    await eventually(async () => expect(await begun()).toContain('panic_app'));
+    await retryUntilSuccess(async () => expect(await begun()).toContain('panic_app'));
     await phone.restart();
     await expectEvents(phone, [{ outcome: 'abandoned' }, { outcome: 'abandoned' }]);
 });

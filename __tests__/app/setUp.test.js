@@ -1,11 +1,11 @@
+import { retryUntilSuccess } from '../../scripts/polling';
 import { setUpPhones } from '../support/phone';
-import { eventually } from '../support/phoneDriver';
 
 const openPhone = setUpPhones();
 
 const now = Date.parse('2026-12-01T12:00Z');
 const expectScheduled = (phone, titles) =>
-    eventually(async () =>
+    retryUntilSuccess(async () =>
         expect((await phone.knob('scheduledNotifications')).map(({ title }) => title)).toEqual(titles),
     );
 

@@ -1,5 +1,6 @@
+import { waitUntil } from '../../scripts/polling';
 import { BLOCKED_URL, browserForBlocking, changed, EXPIRED } from '../support/blockingSetup';
-import { addressOf, navigate, press, shownIn, until, untilShown, untilText } from '../support/extensionPage';
+import { addressOf, navigate, press, shownIn, untilShown, untilText } from '../support/extensionPage';
 import { aRule, aStyle, somePreferences } from '../support/records';
 
 const extension = browserForBlocking();
@@ -21,7 +22,7 @@ test('check 2: "Open anyway" does nothing during the delay, then loads the site 
     const page = await extension.interrupted();
 
     // Reading the countdown and tapping are one step, so a slow machine cannot tap late.
-    await until(() =>
+    await waitUntil(() =>
         page.evaluate(`/choose in [123] second/.test(document.body.innerText) &&
             ([...document.querySelectorAll('button')].find(button => button.innerText === 'Open anyway').click(), true)`),
     );
@@ -77,7 +78,7 @@ test('check 12: the event holds the registrable domain, and no path or query is 
 test('with site names off, the site is stored nowhere, even while the interruption plays', async () => {
     await extension.save(somePreferences({ recordSiteNames: false }));
     const page = await extension.interrupted('https://unnamed.xxx/');
-    await until(async () => (await everythingStored()).includes('startedAt'));
+    await waitUntil(async () => (await everythingStored()).includes('startedAt'));
     expect(await everythingStored()).not.toContain('unnamed');
 
     await press(page, "I'm good");

@@ -1,14 +1,6 @@
+import { waitUntil } from '../../scripts/polling';
 import { BLOCKED_URL, browserForBlocking, redirectTo } from '../support/blockingSetup';
-import {
-    addressOf,
-    navigate,
-    press,
-    shownIn,
-    until,
-    untilReplaced,
-    untilShown,
-    untilText,
-} from '../support/extensionPage';
+import { addressOf, navigate, press, shownIn, untilReplaced, untilShown, untilText } from '../support/extensionPage';
 import { aRule } from '../support/records';
 
 const extension = browserForBlocking({ restartable: true });
@@ -18,7 +10,7 @@ const NOTE_OPACITY = `localStorage.noted = (localStorage.noted ?? '') + getCompu
 const notedOpacities = page => page.evaluate(`localStorage.noted ?? ''`);
 
 const tabWithPlayer = () =>
-    until(async () => {
+    waitUntil(async () => {
         for (const page of await extension.browser.pages()) {
             if (await page.evaluate(`!!document.querySelector('[data-testid^=player-]')`).catch(() => false)) {
                 return page;
@@ -39,7 +31,7 @@ test('a site that cached itself in a service worker is interrupted, and "Open an
     );
     await navigate(first, 'https://cached.example/again');
     expect(await shownIn(first)).toBe('Cached');
-    await until(() => first.evaluate(`getComputedStyle(document.documentElement).opacity === '1'`));
+    await waitUntil(() => first.evaluate(`getComputedStyle(document.documentElement).opacity === '1'`));
     await first.evaluate('localStorage.clear()');
     await first.close();
     await extension.save(aRule('cached.example'));

@@ -1,15 +1,7 @@
+import { waitUntil } from '../../scripts/polling';
 import { DAY, HOUR } from '../../src/core/days/units';
 import { BLOCKED_URL, browserForBlocking } from '../support/blockingSetup';
-import {
-    addressOf,
-    navigate,
-    press,
-    shownIn,
-    until,
-    untilReplaced,
-    untilShown,
-    untilText,
-} from '../support/extensionPage';
+import { addressOf, navigate, press, shownIn, untilReplaced, untilShown, untilText } from '../support/extensionPage';
 import { anEvent, aRule } from '../support/records';
 
 const extension = browserForBlocking({ restartable: true });
@@ -65,7 +57,7 @@ test('a browser killed in the middle of writes keeps all that was confirmed, and
             await chrome.runtime.sendMessage({ channel: 'dev', message: 'save', input });
         }
     })()`);
-    const confirmed = await until(() => extension.evaluate('confirmed > 20 && confirmed'));
+    const confirmed = await waitUntil(() => extension.evaluate('confirmed > 20 && confirmed'));
 
     await extension.restart({ kill: true });
     const events = await extension.events();
@@ -145,7 +137,9 @@ describe('the clock', () => {
         });
         await extension.stopBackground();
 
-        await until(() => page.evaluate(`fetch('https://adult.example/embed', { mode: 'no-cors' }).then(() => true)`));
+        await waitUntil(() =>
+            page.evaluate(`fetch('https://adult.example/embed', { mode: 'no-cors' }).then(() => true)`),
+        );
         expect(extension.web.requestsTo('adult.example')).toEqual(['adult.example/embed']);
     });
 

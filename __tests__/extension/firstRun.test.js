@@ -1,12 +1,16 @@
+import { waitUntil } from '../../scripts/polling';
 import { grantPro } from '../support/accounts';
-import { press, textOf, until, untilShown, untilText } from '../support/extensionPage';
+import { press, textOf, untilShown, untilText } from '../support/extensionPage';
 import { browserForLinking, onServer } from '../support/linkingSetup';
 import { expectShown } from '../support/pageAudit';
 
 const extension = browserForLinking({ restartable: true });
 
 const untilReported = (account, field, value) =>
-    until(async () => (await onServer(account, 'device'))[0][field] === value, `a heartbeat with ${field} ${value}`);
+    waitUntil(
+        async () => (await onServer(account, 'device'))[0][field] === value,
+        `a heartbeat with ${field} ${value}`,
+    );
 
 test('set-up opens on install and follows each step live, and the heartbeat tells the phone the same', async () => {
     const installed = await extension.tabAt('firstRun.html');

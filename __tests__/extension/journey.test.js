@@ -1,9 +1,9 @@
+import { retryUntilSuccess } from '../../scripts/polling';
 import { serverFor } from '../support/accounts';
 import { shownIn, untilShown, untilText } from '../support/extensionPage';
 import { browserForLinking, enterCode, resist } from '../support/linkingSetup';
 import { setUpPhones } from '../support/phone';
 import { buyPro, openDevices, seeUrgesResisted, showLinkCode, signIn, syncNow } from '../support/phoneAccount';
-import { eventually } from '../support/phoneDriver';
 import { tapThrough } from '../support/phoneProtection';
 
 const extension = browserForLinking();
@@ -11,7 +11,7 @@ const openPhone = setUpPhones();
 
 /** Skips the wait for the browser's next round, until the phone's change has come with one. */
 const afterNextRound = assertion =>
-    eventually(async () => {
+    retryUntilSuccess(async () => {
         await extension.sync();
         await assertion(await extension.status());
     });
@@ -38,7 +38,7 @@ test('from signing in on the phone to an urge resisted in a linked browser, and 
     await untilShown(tab, 'player');
     await resist(tab);
     expect(extension.web.requestsTo('adult.example')).toEqual([]);
-    await eventually(() => expect(extension.wire.calls('pushChanges').at(-1).status).toBe(200));
+    await retryUntilSuccess(() => expect(extension.wire.calls('pushChanges').at(-1).status).toBe(200));
     await syncNow(phone);
     await seeUrgesResisted(phone, 1);
 

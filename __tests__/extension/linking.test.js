@@ -1,7 +1,8 @@
 import { DEMO_SITE_DOMAIN } from '../../dev/demoSite';
+import { waitUntil } from '../../scripts/polling';
 import { HOUR } from '../../src/core/days/units';
 import { makeLinkCode, proAccount, pullRecords, pushRecords } from '../support/accounts';
-import { press, shownIn, until, untilClosed, untilText } from '../support/extensionPage';
+import { press, shownIn, untilClosed, untilText } from '../support/extensionPage';
 import { browserForLinking, enterCode, onServer, resist } from '../support/linkingSetup';
 import { expectShown } from '../support/pageAudit';
 import { aProfile, aReason, aRule, anEvent } from '../support/records';
@@ -12,7 +13,7 @@ const openFirstRun = () => extension.open(extension.url('firstRun.html'));
 const PRIVATE_RECORDS = [aRule('private.example'), aProfile(), aReason({ shareWithBrowsers: true }), anEvent()];
 
 const expectForgotten = async ending => {
-    await until(async () => (await extension.stored()).includes('unlinked'), 'the erasing to finish');
+    await waitUntil(async () => (await extension.stored()).includes('unlinked'), 'the erasing to finish');
     expect(await extension.status()).toMatchObject({
         standing: { kind: 'unlinked', ending },
         pro: false,

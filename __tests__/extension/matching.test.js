@@ -1,8 +1,9 @@
 import { syntheticDomains } from '../../scripts/bench/syntheticDomains';
+import { waitUntil } from '../../scripts/polling';
 import { isGuessFromName } from '../../src/core/matching/causes';
 import cases from '../fixtures/cases/matching.json';
 import { browserForBlocking, changed, EXPIRED, redirectTo } from '../support/blockingSetup';
-import { addressOf, navigate, press, shownIn, textOf, until, untilShown, untilText } from '../support/extensionPage';
+import { addressOf, navigate, press, shownIn, textOf, untilShown, untilText } from '../support/extensionPage';
 import { aRule, somePreferences } from '../support/records';
 
 const extension = browserForBlocking();
@@ -34,7 +35,7 @@ describe('embeds from a blocked host', () => {
             <img src="https://free-porn-videos.example/image"><script src="https://cdn.erome.com/script"></script>`,
         );
         const page = await extension.open('https://news.example/');
-        await until(() => page.evaluate(`document.readyState === 'complete'`));
+        await waitUntil(() => page.evaluate(`document.readyState === 'complete'`));
         await page.evaluate(`Promise.allSettled([
             fetch('https://adult.example/fetch', { mode: 'no-cors' }),
             new Promise(done => (new WebSocket('wss://adult.example/socket').onclose = () => done())),

@@ -1,5 +1,6 @@
+import { waitUntil } from '../../scripts/polling';
 import { BLOCKED_URL, browserForBlocking, redirectTo } from '../support/blockingSetup';
-import { addressOf, navigate, press, until, untilReplaced, untilShown } from '../support/extensionPage';
+import { addressOf, navigate, press, untilReplaced, untilShown } from '../support/extensionPage';
 
 const extension = browserForBlocking();
 
@@ -16,11 +17,13 @@ const passRules = () =>
 /** A test can act within the milliseconds that the background takes to see the page arrive. A person cannot. */
 const openedAndSettled = async (...args) => {
     const page = await extension.openedAnyway(...args);
-    await until(async () => (await passes()).every(pass => pass.loaded) && !(await passRules()).includes('main_frame'));
+    await waitUntil(
+        async () => (await passes()).every(pass => pass.loaded) && !(await passRules()).includes('main_frame'),
+    );
     return page;
 };
 
-const untilNoPass = () => until(async () => (await passes()).length === 0 && (await passRules()) === '[]');
+const untilNoPass = () => waitUntil(async () => (await passes()).length === 0 && (await passRules()) === '[]');
 
 test("a server's redirects, embeds and late fetches belong to the one load", async () => {
     extension.web.routes.set('adult.example/', redirectTo('https://m.adult.example/'));
@@ -28,7 +31,7 @@ test("a server's redirects, embeds and late fetches belong to the one load", asy
     const page = await openedAndSettled('https://adult.example/', 'Mobile');
 
     expect(await page.evaluate(`fetch('/late').then(response => response.ok)`)).toBe(true);
-    await until(() => extension.web.requestsTo('cdn.xxx').length > 0);
+    await waitUntil(() => extension.web.requestsTo('cdn.xxx').length > 0);
     expect(await extension.outcomes()).toEqual(['bypassed']);
 });
 
@@ -52,7 +55,7 @@ test.each([
 test('another tab is interrupted, even while the first is still loading', async () => {
     extension.web.routes.set('adult.example/slow', () => {});
     await press(await extension.interrupted('https://adult.example/slow'), 'Open anyway');
-    await until(() => requests().length > 0);
+    await waitUntil(() => requests().length > 0);
 
     await extension.interrupted('https://adult.example/slow');
     expect(requests()).toHaveLength(1);
@@ -81,7 +84,7 @@ test.each([
     await press(page, 'Open anyway');
 
     // Asking the page anything would count as touching it.
-    await until(() => requests().includes('m.adult.example/'));
+    await waitUntil(() => requests().includes('m.adult.example/'));
     await untilShown(page, 'Mobile');
     await extension.closeTabs();
     expect(await extension.outcomes()).toEqual(['bypassed']);
@@ -91,7 +94,7 @@ test('a site that keeps sending itself on is interrupted in the end', async () =
     extension.web.routes.set('adult.example/', `<script>location.replace('/?' + Math.random())</script>`);
     const page = await extension.interrupted('https://adult.example/');
     await press(page, 'Open anyway');
-    await until(() => requests().length > 0);
+    await waitUntil(() => requests().length > 0);
 
     await untilNoPass();
     await untilShown(page, 'player');
@@ -105,7 +108,7 @@ test.each([
     extension.web.routes.set('adult.example/broken', answer);
     const page = await extension.interrupted('https://adult.example/broken');
     await press(page, 'Open anyway');
-    await until(() => requests().length > 0);
+    await waitUntil(() => requests().length > 0);
     await untilNoPass();
 
     extension.web.reset();

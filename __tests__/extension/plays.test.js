@@ -1,10 +1,10 @@
+import { waitUntil } from '../../scripts/polling';
 import { browserForBlocking, changed, EXPIRED } from '../support/blockingSetup';
 import {
     navigate,
     press,
     shownIn,
     textOf,
-    until,
     untilClosed,
     untilReplaced,
     untilShown,
@@ -16,7 +16,7 @@ const extension = browserForBlocking();
 
 const reload = page => untilReplaced(page, () => page.evaluate('location.reload()'));
 const testIdOf = (page, prefix) =>
-    until(() => page.evaluate(`document.querySelector('[data-testid^=${prefix}]').dataset.testid`));
+    waitUntil(() => page.evaluate(`document.querySelector('[data-testid^=${prefix}]').dataset.testid`));
 
 test('a reload is the same play, and after the choice it starts no other', async () => {
     await extension.save(aStyle('blocked', changed({ style: 'surprise', openAnywayDelaySec: 0 })));
@@ -70,7 +70,7 @@ test('"I\'m good" closes the tab after its confirmation, and the history names n
 
 test('the next interruption starts with another item', async () => {
     const first = await testIdOf(await extension.interrupted(), 'item-');
-    await until(async () => (await extension.ask('ledger', 'rotation')).at(-1) === first.replace('item-', ''));
+    await waitUntil(async () => (await extension.ask('ledger', 'rotation')).at(-1) === first.replace('item-', ''));
     expect(await testIdOf(await extension.interrupted(), 'item-')).not.toBe(first);
 });
 
@@ -102,7 +102,7 @@ test('a page that sends a tab to a blocked site again and again makes one event'
     const opener = await extension.open('https://news.example/');
     const before = await extension.browser.pages();
     await opener.evaluate(`void (window.opened = open('https://news.example/other'))`);
-    const page = await until(async () => (await extension.browser.pages()).find(each => !before.includes(each)));
+    const page = await waitUntil(async () => (await extension.browser.pages()).find(each => !before.includes(each)));
     await untilShown(page, 'Site');
     await untilReplaced(page, () => opener.evaluate(`void (opened.location = 'https://adult.example/0')`));
     for (let round = 1; round < 5; round++) {
@@ -121,7 +121,7 @@ test('a blank window that a page sends to a blocked site gets the player', async
     const before = await extension.browser.pages();
     await opener.evaluate(`void open('about:blank').eval("location = 'https://adult.example/'")`);
 
-    const page = await until(async () => (await extension.browser.pages()).find(each => !before.includes(each)));
+    const page = await waitUntil(async () => (await extension.browser.pages()).find(each => !before.includes(each)));
     await untilShown(page, 'player');
     expect(extension.web.requestsTo('adult.example')).toEqual([]);
 });

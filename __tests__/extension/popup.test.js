@@ -1,7 +1,8 @@
+import { waitUntil } from '../../scripts/polling';
 import { DAY, HOUR } from '../../src/core/days/units';
 import { grantPro, pushRecords } from '../support/accounts';
 import { changed } from '../support/blockingSetup';
-import { press, textOf, until, untilShown, untilText } from '../support/extensionPage';
+import { press, textOf, untilShown, untilText } from '../support/extensionPage';
 import { browserForLinking, onServer, resist } from '../support/linkingSetup';
 import { expectShown } from '../support/pageAudit';
 import { aProfile, aRule, aSlip, anEvent, somePreferences } from '../support/records';
@@ -11,7 +12,7 @@ const extension = browserForLinking();
 const quitAgo = elapsed => aProfile({ quitStartAt: Date.now() - elapsed, timezone: 'UTC' });
 const offerFor = url => extension.ask('account', 'siteOffer', url);
 const returnTo = popup => popup.evaluate(`dispatchEvent(new Event('focus'))`);
-const untilMatching = (page, pattern) => until(async () => pattern.test(await textOf(page)), String(pattern));
+const untilMatching = (page, pattern) => waitUntil(async () => pattern.test(await textOf(page)), String(pattern));
 
 test('the streak rolls over and follows a slip, and Panic adds an urge resisted', async () => {
     const account = await extension.link(quitAgo(13 * DAY - HOUR), anEvent(), anEvent({ outcome: 'bypassed' }));
@@ -43,7 +44,7 @@ test('"Block this site" interrupts the tab and puts the rule on the account, eve
     await expectShown(popup, 'Added to your block list', 'popup-block-added');
 
     await untilShown(site, 'player');
-    await until(async () => !(await onServer(account, 'rule'))[0].deleted, 'the rule on the server');
+    await waitUntil(async () => !(await onServer(account, 'rule'))[0].deleted, 'the rule on the server');
     expect(await onServer(account, 'rule')).toMatchObject([{ domain: 'forum.co.uk', kind: 'block' }]);
 });
 

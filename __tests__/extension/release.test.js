@@ -5,10 +5,11 @@ import { promisify } from 'node:util';
 import { strFromU8, unzipSync } from 'fflate';
 import { BROWSERS } from '../../extension/blocking/engine';
 import { fromRoot } from '../../scripts/paths';
+import { waitUntil } from '../../scripts/polling';
 import stored from '../fixtures/formats/extension-storage-v1.json';
 import { startExtension } from '../support/extension';
 import { BROWSER, runBuild, scratchFolder } from '../support/extensionBuild';
-import { shownIn, until } from '../support/extensionPage';
+import { shownIn } from '../support/extensionPage';
 
 const scratch = scratchFolder();
 const zipOf = browser => unzipSync(readFileSync(path.join(scratch, 'built', `ebbline-${browser}.zip`)));
@@ -62,7 +63,7 @@ test('the unpacked zip shows Unlock until an entitlement is stored, and opens ve
     await extension.stopBackground();
     expect(await extension.ask('policy', 'refresh')).toMatchObject({ pro: true, deviceId: 'sample-browser' });
     expect(await extension.ask('ledger', 'rotation')).toEqual(['stoic-handbook-1']);
-    await until(() =>
+    await waitUntil(() =>
         extension.evaluate(`chrome.storage.local.get('records/event/00000').then(
             events => /sample-play.*abandoned/.test(JSON.stringify(events)))`),
     );

@@ -1,14 +1,15 @@
+import { waitUntil } from '../../scripts/polling';
 import { HOUR, MINUTE, SECOND } from '../../src/core/days/units';
 import { grantPro, pushRecords } from '../support/accounts';
 import { changed } from '../support/blockingSetup';
-import { navigate, press, shownIn, until, untilShown, untilText } from '../support/extensionPage';
+import { navigate, press, shownIn, untilShown, untilText } from '../support/extensionPage';
 import { browserForLinking, onServer, resist } from '../support/linkingSetup';
 import { aReason, aRule, aSlip, aStyle, anEvent, somePreferences } from '../support/records';
 
 const extension = browserForLinking();
 
 const untilEvents = (account, count) =>
-    until(async () => {
+    waitUntil(async () => {
         const events = await onServer(account, 'event');
         return events.length >= count && events;
     }, `${count} events on the server`);
@@ -16,7 +17,7 @@ const untilEvents = (account, count) =>
 /** Use that was reported a moment ago may still land, so the clock moves on until it has. */
 const leaveAlone = async seconds => {
     let away = 0;
-    await until(async () => {
+    await waitUntil(async () => {
         await extension.dev('moveClock', (away += 11 * MINUTE));
         await extension.sync();
         return (await extension.alarmSeconds()) === seconds;
@@ -41,7 +42,7 @@ test('a browser in use hears of a rule and a style within a minute, with its bac
     await extension.stopBackground();
     await extension.ringAlarm();
 
-    await until(() => page.evaluate(`document.querySelector('[data-testid=player-ick]') !== null`), 'the ick');
+    await waitUntil(() => page.evaluate(`document.querySelector('[data-testid=player-ick]') !== null`), 'the ick');
 });
 
 test('an idle browser calls four times a day, and catches up as soon as it is used', async () => {
@@ -78,7 +79,7 @@ test('offline it goes on blocking, and its event arrives once, though the backgr
     await extension.stopBackground();
     await extension.ringAlarm();
 
-    await until(async () => (await extension.status()).standing.waiting === 0, 'the outbox to empty');
+    await waitUntil(async () => (await extension.status()).standing.waiting === 0, 'the outbox to empty');
     expect(await onServer(account, 'event')).toMatchObject([{ outcome: 'resisted', triggerDomain: 'adult.example' }]);
 });
 

@@ -1,6 +1,7 @@
 import { ACTIVE_PRO } from '../../dev/seed/activePro';
+import { waitUntil } from '../../scripts/polling';
 import { startExtension } from './extension';
-import { press, shownIn, until, untilShown } from './extensionPage';
+import { press, shownIn, untilShown } from './extensionPage';
 import { aRule, aStyle } from './records';
 
 export const EXPIRED = { proStatus: 'expired', proExpiresAt: 1, willRenew: false };
@@ -31,9 +32,9 @@ export const browserForBlocking = options => {
             return page;
         },
         outcomes: async () => (await extension.events()).map(event => event.outcome),
-        untilBegun: count => until(async () => (await begunPlays()) >= count, `${count} plays to begin`),
+        untilBegun: count => waitUntil(async () => (await begunPlays()) >= count, `${count} plays to begin`),
         untilEvents: count =>
-            until(async () => {
+            waitUntil(async () => {
                 const events = await extension.events();
                 return events.length >= count && events;
             }, `${count} events`),
@@ -44,7 +45,7 @@ export const browserForBlocking = options => {
     });
     beforeEach(async () => {
         await extension.closeTabs();
-        await until(async () => (await begunPlays()) === 0, 'the last plays to end');
+        await waitUntil(async () => (await begunPlays()) === 0, 'the last plays to end');
         await extension.dev('clearRecords');
         await extension.dev('setEntitlement', ACTIVE_PRO);
         await extension.save(

@@ -1,4 +1,4 @@
-import { until } from '../../scripts/extension/driver/remote';
+import { waitUntil } from '../../scripts/polling';
 import { BROWSER } from './extensionBuild';
 
 // What a user does in the browser's own windows, or the browser does by itself.
@@ -6,7 +6,7 @@ import { BROWSER } from './extensionBuild';
 const inBrowserPage = async (browser, url, script) => {
     const page = await browser.newPage();
     page.goto(url).catch(() => undefined);
-    await until(() => page.evaluate(`location.href.startsWith('${url}') && document.readyState === 'complete'`));
+    await waitUntil(() => page.evaluate(`location.href.startsWith('${url}') && document.readyState === 'complete'`));
     const result = await page.evaluate(`(async () => { ${script} })()`);
     await page.close();
     return result;

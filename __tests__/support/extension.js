@@ -3,7 +3,8 @@ import { rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { launchWithExtension } from '../../scripts/extension/driver/launch';
 import { startLoopbackWeb } from '../../scripts/extension/driver/loopbackWeb';
-import { openRemote, REMOTE_PAGE, until } from '../../scripts/extension/driver/remote';
+import { openRemote, REMOTE_PAGE } from '../../scripts/extension/driver/remote';
+import { waitUntil } from '../../scripts/polling';
 import { internals } from './browserInternals';
 import { BROWSER, runBuild, scratchFolder } from './extensionBuild';
 import { navigate } from './extensionPage';
@@ -51,7 +52,7 @@ export const startExtension = async ({ flavour = 'dev', folder: given, restartab
         closeTabs: async () => {
             const pages = await extension.browser.pages();
             await Promise.allSettled(pages.filter(page => page !== extension.remote.page).map(page => page.close()));
-            await until(async () => {
+            await waitUntil(async () => {
                 const keys = await extension.evaluate('chrome.storage.session.getKeys()');
                 return !keys.some(key => key.startsWith('tabs/main/'));
             });

@@ -1,28 +1,27 @@
-import { until } from '../../scripts/extension/driver/remote';
+import { waitUntil } from '../../scripts/polling';
 
 // These ask the page itself and poll, because Firefox's driver loses track of a tab's address on extension pages.
 
-export { until };
-
-export const addressOf = page => until(() => page.evaluate('location.href'));
+export const addressOf = page => waitUntil(() => page.evaluate('location.href'));
 
 export const textOf = page => page.evaluate('document.body.innerText');
 
-export const untilText = (page, text) => until(async () => (await textOf(page)).includes(text), `the text "${text}"`);
+export const untilText = (page, text) =>
+    waitUntil(async () => (await textOf(page)).includes(text), `the text "${text}"`);
 
 /** Does something that leaves the page, and waits for the next one, wherever that turns out to be. */
 export const untilReplaced = async (page, leave) => {
     await page.evaluate('window.isEarlierPage = true');
     // A stopped navigation rejects, or never settles.
     Promise.resolve(leave()).catch(() => undefined);
-    await until(() => page.evaluate(`!window.isEarlierPage && location.href !== 'about:blank'`), 'the next page');
+    await waitUntil(() => page.evaluate(`!window.isEarlierPage && location.href !== 'about:blank'`), 'the next page');
 };
 
 /** As if typed in the address bar. */
 export const navigate = (page, url) => untilReplaced(page, () => page.goto(url));
 
 export const untilClosed = page =>
-    until(
+    waitUntil(
         () => page.isClosed() || page.evaluate('false').catch(error => error.message.includes('no such frame')),
         'the tab to close',
     );
@@ -34,7 +33,7 @@ const isLocked = (page, name) => page.evaluate(`${button(name)}.getAttribute('ar
 
 /** Clicks where the button is, locked or not. */
 const tap = async (page, name, options) => {
-    const { x, y, width, height } = await until(
+    const { x, y, width, height } = await waitUntil(
         () =>
             page.evaluate(
                 `${button(name)}.scrollIntoView({ block: 'nearest' }), ${button(name)}.getBoundingClientRect().toJSON()`,
@@ -48,7 +47,7 @@ const tap = async (page, name, options) => {
 /** Brings the tab to the front, waits for the button to unlock, and clicks it. */
 export const press = async (page, name, options) => {
     await page.bringToFront();
-    await until(async () => !(await isLocked(page, name)), `the button "${name}" to unlock`);
+    await waitUntil(async () => !(await isLocked(page, name)), `the button "${name}" to unlock`);
     await tap(page, name, options);
 };
 
@@ -58,7 +57,7 @@ const SHOWN = `(() => {
 })()`;
 
 /** What the tab settles on: 'player', or the page's heading, which is 'Site' for the loopback server's pages. */
-export const shownIn = page => until(() => page.evaluate(SHOWN), 'a page with a player or a heading');
+export const shownIn = page => waitUntil(() => page.evaluate(SHOWN), 'a page with a player or a heading');
 
 export const untilShown = (page, shown) =>
-    until(async () => (await page.evaluate(SHOWN)) === shown, `"${shown}" to show`);
+    waitUntil(async () => (await page.evaluate(SHOWN)) === shown, `"${shown}" to show`);

@@ -1,10 +1,11 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
+import { waitUntil } from '../../scripts/polling';
 import { makeLinkCode, proAccount, pullRecords, pushRecords } from './accounts';
 import { tapEmulators } from './emulatorWire';
 import { startExtension } from './extension';
 import { BROWSER, runBuild, scratchFolder } from './extensionBuild';
-import { press, until, untilReplaced, untilText } from './extensionPage';
+import { press, untilReplaced, untilText } from './extensionPage';
 import { aStyle } from './records';
 
 const NO_DELAYS = ['blocked', 'panic'].map(slot => aStyle(slot, { style: 'stoic', openAnywayDelaySec: 0 }));
@@ -76,7 +77,7 @@ export const browserForLinking = options => {
 
         /** A tab that the extension opened itself. */
         tabAt: file =>
-            until(async () => {
+            waitUntil(async () => {
                 const pages = await extension.browser.pages();
                 const addresses = await Promise.all(pages.map(page => page.evaluate('location.href').catch(() => '')));
                 return pages[addresses.indexOf(extension.url(file))];

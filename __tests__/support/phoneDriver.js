@@ -1,5 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { memoryStorage } from '../../dev/memoryStorage';
+import { retryUntilSuccess } from '../../scripts/polling';
 import { browserStorage } from '../../scripts/preview/browserStorage';
 import { openRecordStore } from '../../src/core/storage/recordStore';
 import { clockControls } from './phoneClock';
@@ -36,21 +36,6 @@ const uncover = control => {
 const patternOf = name =>
     typeof name === 'string' ? [`^${name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}$`, ''] : [name.source, name.flags];
 
-/** Retries an assertion until it holds. */
-export const eventually = async (assertion, timeout = 30_000) => {
-    const deadline = Date.now() + timeout;
-    for (;;) {
-        try {
-            return await assertion();
-        } catch (error) {
-            if (Date.now() > deadline) {
-                throw error;
-            }
-            await sleep(50);
-        }
-    }
-};
-
 /** A name is a whole label, text or first line, or a RegExp. */
 export const driverFor = (page, origin) => {
     const waitFor = (selector, name, timeout = 30_000) =>
@@ -73,7 +58,7 @@ export const driverFor = (page, origin) => {
         shows,
         ...clockControls(page),
         see: (name, timeout) => waitFor('*', name, timeout),
-        seeGone: name => eventually(async () => expect([name, await shows(name)]).toEqual([name, false])),
+        seeGone: name => retryUntilSuccess(async () => expect([name, await shows(name)]).toEqual([name, false])),
         seeChecked: (name, checked = true) => waitFor(`[aria-checked=${checked}]`, name),
         seeDisabled: name => waitFor('[aria-disabled=true]', name),
         /** Waits until the control is enabled, then clicks it with the mouse. */

@@ -1,14 +1,15 @@
-import { eventually } from './phoneDriver';
+import { retryUntilSuccess } from '../../scripts/polling';
 
 /** Waits until the native side's snapshot holds these values. */
 export const expectSnapshot = (phone, values) =>
-    eventually(async () => expect(await phone.knob('snapshot')).toMatchObject(values));
+    retryUntilSuccess(async () => expect(await phone.knob('snapshot')).toMatchObject(values));
 
 export const expectStored = (phone, type, records) =>
-    eventually(async () => expect(await phone.stored(type)).toMatchObject(records));
+    retryUntilSuccess(async () => expect(await phone.stored(type)).toMatchObject(records));
 
 /** What the user sees in the browser or app that they went to. */
-export const expectOutside = (phone, text) => eventually(async () => expect(await phone.knob('outside')).toBe(text));
+export const expectOutside = (phone, text) =>
+    retryUntilSuccess(async () => expect(await phone.knob('outside')).toBe(text));
 
 export const tapThrough = async (phone, ...names) => {
     for (const name of names) {

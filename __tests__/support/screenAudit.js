@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { eventually } from './phoneDriver';
+import { retryUntilSuccess } from '../../scripts/polling';
 
 // Runs in the page: controls too small for a thumb, and text that leaves the screen or its box.
 const layoutFaults = () =>
@@ -44,7 +44,7 @@ export const expectFinished = async ({ page }, name) => {
 
     // Lists take a moment to measure themselves again.
     const expectTidy = () =>
-        eventually(
+        retryUntilSuccess(
             async () => expect({ name, faults: await page.evaluate(layoutFaults) }).toEqual({ name, faults: [] }),
             10_000,
         );

@@ -1,8 +1,8 @@
+import { retryUntilSuccess } from '../../../scripts/polling';
 import { DAY } from '../../../src/core/days/units';
 import { pullRecords, signedInAccount } from '../../support/accounts';
 import { setUpPhones } from '../../support/phone';
 import { buyPro, followLink, signIn } from '../../support/phoneAccount';
-import { eventually } from '../../support/phoneDriver';
 import { anEvent } from '../../support/records';
 
 const openPhone = setUpPhones();
@@ -43,7 +43,7 @@ test('buying asks for sign-in, changes nothing unless the store accepts, and the
     await phone.see('Subscribe');
     await phone.control('Store: accepts');
     await phone.see('Pro is on');
-    await eventually(async () => expect(await pullRecords(account)).toContainEqual(backlog));
+    await retryUntilSuccess(async () => expect(await pullRecords(account)).toContainEqual(backlog));
 });
 
 test('a purchase that cannot be verified outlasts a restart, and is confirmed on reconnecting', async () => {

@@ -1,8 +1,8 @@
+import { retryUntilSuccess } from '../../../scripts/polling';
 import { DAY } from '../../../src/core/days/units';
 import { proAccount, pullRecords, pushRecords } from '../../support/accounts';
 import { setUpPhones } from '../../support/phone';
 import { followLink, newEmail, requestLink, seeUrgesResisted, signIn } from '../../support/phoneAccount';
-import { eventually } from '../../support/phoneDriver';
 import { anEvent, aProfile } from '../../support/records';
 
 const openPhone = setUpPhones();
@@ -105,7 +105,7 @@ test('a login outlasts an offline launch but not a reinstall, and no signed-out 
     await phone.restart();
     await phone.tap('Continue without an account');
     await phone.see('Your start');
-    await eventually(async () => expect(await keptLogins(phone)).toEqual([]));
+    await retryUntilSuccess(async () => expect(await keptLogins(phone)).toEqual([]));
     expect(await loadedFirebase()).toBe(false);
 });
 

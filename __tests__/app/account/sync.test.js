@@ -1,4 +1,5 @@
 import { callAuth } from '../../../dev/emulatorAuth';
+import { retryUntilSuccess } from '../../../scripts/polling';
 import { DAY, MINUTE, SECOND } from '../../../src/core/days/units';
 import {
     linkedBrowser,
@@ -18,7 +19,6 @@ import {
     signIn,
     syncNow,
 } from '../../support/phoneAccount';
-import { eventually } from '../../support/phoneDriver';
 import { savedFile } from '../../support/phoneTransfer';
 import { aDevice, anEvent, aSlip } from '../../support/records';
 
@@ -200,12 +200,12 @@ test('a browser is linked by a code, shows its real state, and can be renamed an
     await phone.seeDisabled('Save');
     await phone.fill('Name', name);
     await phone.tap('Save');
-    await eventually(async () =>
+    await retryUntilSuccess(async () =>
         expect(await pullRecords(browser)).toContainEqual(expect.objectContaining({ label: name })),
     );
     await phone.tap(`Unlink ${name}`);
     await phone.tap('Unlink');
-    await eventually(() => expect(pullRecords(browser)).rejects.toMatchObject({ reason: 'link-revoked' }));
+    await retryUntilSuccess(() => expect(pullRecords(browser)).rejects.toMatchObject({ reason: 'link-revoked' }));
     await phone.seeGone(name);
 
     // The server trims a time from a clock that runs ahead, which must not make the phone in hand look silent.

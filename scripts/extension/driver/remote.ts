@@ -1,28 +1,7 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { Page } from 'puppeteer-core';
 import type { Reply } from '../../../extension/messaging/channel';
+import { waitUntil } from '../../polling';
 import type { Launched } from './launch';
-
-/** Polls until `read` gives something truthy. A page may be navigating, so a throw means "not yet". */
-export const until = async <Value>(
-    read: () => Value | Promise<Value>,
-    what = String(read),
-): Promise<NonNullable<Value>> => {
-    const deadline = performance.now() + 30_000;
-    let cause: unknown;
-    while (performance.now() < deadline) {
-        try {
-            const value = await read();
-            if (value) {
-                return value;
-            }
-        } catch (error) {
-            cause = error;
-        }
-        await pause(25);
-    }
-    throw new Error(`Gave up waiting for ${what}`, { cause });
-};
 
 export interface Remote {
     /** A tab at the extension's origin, where `chrome.*` can be evaluated. */
@@ -39,7 +18,7 @@ export const openRemote = async ({ browser, origin }: Launched): Promise<Remote>
     // Firefox's driver reports no load for an extension's page.
     const load = () => page.goto(`${origin}/${REMOTE_PAGE.file}`).catch(() => undefined);
     void load();
-    await until(async () => {
+    await waitUntil(async () => {
         if (await page.evaluate(`location.protocol === 'chrome-error:'`)) {
             await load();
         }
@@ -50,7 +29,7 @@ export const openRemote = async ({ browser, origin }: Launched): Promise<Remote>
         ask: async (channel, message, input) => {
             const send = `chrome.runtime.sendMessage(${JSON.stringify({ channel, message, input })}).then(JSON.stringify)`;
             const reply = JSON.parse(
-                String(await until(() => page.evaluate(send), `an answer to "${message}"`)),
+                String(await waitUntil(() => page.evaluate(send), `an answer to "${message}"`)),
             ) as Reply;
             if (reply.error !== undefined) {
                 throw new Error(reply.error);
