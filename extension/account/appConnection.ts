@@ -95,7 +95,8 @@ export const openAppConnection = async (state: BackgroundState): Promise<Connect
         used: sync,
         beforePass: async pass => {
             await attempt(handOver);
-            return { openInApp: (await askApp('pass', pass)).openInApp === true };
+            const response = await askApp('pass', pass);
+            return response.openInApp ? { openInApp: true, link: response.link } : { openInApp: false };
         },
     };
 };

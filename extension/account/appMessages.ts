@@ -7,7 +7,8 @@ import type { QueueItem } from '../../src/types/protection';
 interface AppMessages {
     snapshot(heartbeat: { siteAccess: boolean; privateWindows: boolean }): { snapshot?: string };
     enqueue(batch: { items: QueueItem[] }): object;
-    pass(pass: { id: string; url: string }): { openInApp?: boolean };
+    /** `link` opens the app, and holds the one-time key that the handler encrypted `url` with. */
+    pass(pass: { id: string; url: string }): { openInApp?: false } | { openInApp: true; link: string };
 }
 
 /** Only `storage` is worth another try. */

@@ -6,8 +6,10 @@ import type { View } from '../messaging/interruptionChannel';
 import { MOST_HOPS, replaceStop, savePlay, setPass, type Scene } from './scene';
 import type { Stop } from './tabMemory';
 
+type PassHookResult = { openInApp: false } | { openInApp: true; link: string };
+
 /** Runs before "Open anyway" is granted. With `openInApp` the phone app loads the site, and the tab gets no pass. */
-export type PassHook = (pass: { id: string; url: string }) => Promise<{ openInApp: boolean }>;
+export type PassHook = (pass: { id: string; url: string }) => Promise<PassHookResult>;
 
 const OVER: View = { kind: 'over' };
 
@@ -104,7 +106,7 @@ export const proceed = async (scene: Scene, tabId: number, beforePass: PassHook)
     }
     const handedOver = play && (await beforePass({ id: play.id, url }).catch(() => undefined));
     if (handedOver?.openInApp) {
-        return { kind: 'openInApp' };
+        return { kind: 'openInApp', link: handedOver.link };
     }
     await setPass(scene, tabId, { url, loaded: false, hops: 0 });
     return { kind: 'continue', url };

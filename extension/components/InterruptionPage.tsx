@@ -6,8 +6,6 @@ interface InterruptionPageProps {
     firstView: View;
 }
 
-const APP_PASS_LINK = 'ebbline://interrupt';
-
 // Its icons would slow the player's start.
 const MessageView = lazy(() => import('./MessageView'));
 
@@ -27,7 +25,7 @@ const InterruptionPage: FC<InterruptionPageProps> = ({ firstView }) => {
 
     useEffect(() => {
         if (view.kind === 'openInApp') {
-            location.assign(APP_PASS_LINK);
+            location.assign(view.link);
         }
     }, [view]);
 

@@ -17,7 +17,7 @@ export interface PlayView {
 
 export type PlainView =
     // The test address has no site to go on to.
-    { kind: 'unlock'; hasSite: boolean } | { kind: 'check' | 'openInApp' | 'over' | 'failed' };
+    { kind: 'unlock'; hasSite: boolean } | { kind: 'openInApp'; link: string } | { kind: 'check' | 'over' | 'failed' };
 
 /** What the interruption or panic page shows. A page learns an address only when it is to go there. */
 export type View = PlayView | PlainView | { kind: 'continue'; url: string };

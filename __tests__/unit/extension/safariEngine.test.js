@@ -81,10 +81,11 @@ test('"Open anyway" carries on when the site redirects to another blocked domain
 
 test('a pass that is handed to the app opens nothing in Safari', async () => {
     const { safari, background, state } = await start();
-    const hook = jest.fn(async () => ({ openInApp: true }));
+    const link = 'ebbline://interrupt?key=AAAA';
+    const hook = jest.fn(async () => ({ openInApp: true, link }));
     background.beforePass(hook);
 
-    expect(await openAnyway(await safari.openTab(SITE))).toEqual({ kind: 'openInApp' });
+    expect(await openAnyway(await safari.openTab(SITE))).toEqual({ kind: 'openInApp', link });
     expect(hook.mock.calls).toEqual([[{ id: state.records.all('event')[0].id, url: SITE }]]);
     expect(safari.actionFor(SITE, 'main_frame').type).toBe('block');
 });

@@ -15,6 +15,7 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }
 const sample = name => samples.find(each => each.name === name);
 const SNAPSHOT = JSON.parse(sample('heartbeat').response.snapshot);
 const SITE = sample('pass with the filter on').request.url;
+const PASS_LINK = sample('pass with the filter on').response.link;
 
 /** The app's Swift handler, answering as its samples do. */
 const createApp = snapshot => {
@@ -145,7 +146,7 @@ test('a snapshot that cannot be read changes nothing, and signing out of the app
 });
 
 test.each([
-    ['on', null, { kind: 'openInApp' }],
+    ['on', null, { kind: 'openInApp', link: PASS_LINK }],
     ['off', null, { kind: 'continue', url: SITE }],
     ['on', 'storage', { kind: 'continue', url: SITE }],
 ])('"Open anyway" with the filter %s and the error %s', async (filter, error, view) => {
@@ -155,6 +156,17 @@ test.each([
 
     expect(await tab.ask('interruption', 'proceed')).toEqual(view);
     expect(app.requests.at(-1)).toEqual({ ...sample('pass with the filter on').request, id: app.queue()[0].event.id });
+});
+
+test("a pass for the app leaves neither its path nor its key in Safari's persistent storage", async () => {
+    const { safari, app, play } = await start();
+    const tab = await play('bypassed', 'https://adult.example/secret');
+    app.filter = 'on';
+    const { link } = await tab.ask('interruption', 'proceed');
+
+    const storedText = JSON.stringify(await safari.chrome.storage.local.get(null));
+    expect(storedText).not.toContain('secret');
+    expect(storedText).not.toContain(new URL(link).searchParams.get('key'));
 });
 
 test.each(rolloverCases)("the popup's streak: $name", async ({ streak, readings }) => {

@@ -45,7 +45,7 @@ export interface Spec extends TurboModule {
     /** iOS: the Screen Time picker. Resolves when it closes. */
     presentAppPicker(): Promise<void>;
 
-    /** What `ebbline://interrupt` was opened for. The link carries nothing, so no link can choose an address. */
+    /** What `ebbline://interrupt` was opened for. The URL never comes from the link. */
     takeInterruption(): Promise<NativeInterruption | null>;
     /**
      * "Open anyway": lets the in-app browser load `domains` (the page's host and its registrable domain), or, with
