@@ -26,6 +26,8 @@ const SiteView: FC<SiteViewProps> = ({ url, mayLoad, onLoaded, onFailed }) => {
             incognito
             cacheEnabled={false}
             allowsLinkPreview={false}
+            // The default is true, which lets iOS keep a page's video over the Home Screen after the app is left.
+            allowsPictureInPictureMediaPlayback={false}
             mediaCapturePermissionGrantType="deny"
             // A new window, or an origin off this list, would be handed to another app and slip past the rules.
             setSupportMultipleWindows={false}
