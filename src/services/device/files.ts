@@ -31,6 +31,15 @@ const offer = async (uri: string, fileName: string): Promise<boolean> => {
     return true;
 };
 
+const readText = async (path: string): Promise<string> => {
+    const text: unknown = await fs.readFile(path, 'utf8');
+    // On iOS, `readFile` resolves without a value if any byte is invalid UTF-8.
+    if (typeof text !== 'string') {
+        throw new Error(`The file at ${path} is not valid UTF-8.`);
+    }
+    return text;
+};
+
 const pickText = async (maxBytes: number): Promise<PickedFile> => {
     const [{ uri, size }] = await pick();
     if (size !== null && size > maxBytes) {
@@ -44,7 +53,7 @@ const pickText = async (maxBytes: number): Promise<PickedFile> => {
     try {
         // Some providers do not tell a file's size until it has been copied.
         const fits = (await fs.stat(path)).size <= maxBytes;
-        return fits ? { outcome: 'read', text: await fs.readFile(path, 'utf8') } : { outcome: 'tooLarge' };
+        return fits ? { outcome: 'read', text: await readText(path) } : { outcome: 'tooLarge' };
     } finally {
         await fs.unlink(path);
     }
