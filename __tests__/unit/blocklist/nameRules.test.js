@@ -39,6 +39,8 @@ describe('the built-in name rules', () => {
     test.each([
         ['mirrors', 'xhamster42 de.xvideos3 missav123 beeg2 toonily-new'],
         ['words', 'gaypornstars essexporntube peliculasporno sexfilme darmowy-seks bokepbaru eromanga-a jav-hd'],
+        ['ambiguous endings after a known prefix', 'turksikis telefoonseks bolshie-siski ceritangentot videosexarab'],
+        ['18 or 69 as a whole number', 'toon18 manhwa-69 18comic-new'],
         ['other scripts', 'порно-видео หนังโป๊ไทย คลิปหลุดฟรี 無料エロ動画 야동'],
     ])('block %s', (_, names) => expect(hostsOf(names).filter(host => !isBlocked(host))).toEqual([]));
 
@@ -54,7 +56,14 @@ describe('the built-in name rules', () => {
             'kidsexchange newsexpress aeroticket popcornnews whorepresents shoppaints maxvideo',
         ],
         ['words of other languages', 'embotits bdsmoi gamisindonesia safadasht uspornost dowcipki lesexos erotiseis'],
-        ['words that open like a brand', 'sharesomething skyprivatejet clothoffice manhwareader'],
+        ['Greek words', 'enimerotiko megaromousikis iatrikosexoplismos lyseisexypnes'],
+        ['Baltic and Finnish words', 'klasiski pagaidam eseks desimaalit'],
+        ['Slavic words', 'podporni sosiski dlyavsex'],
+        ['Malay and Thai words', 'seksyen7 seksan'],
+        ['Japanese words', 'jukujoho nakadashika'],
+        ['18 or 69 in a year or a mirror number', 'blacktoon183 newtoon69 2018comic 918hub nineteen69'],
+        ['server names', 'av01.mail'],
+        ['words that open like a brand', 'sharesomething skyprivatejet clothoffice manhwareader kinosalon ebalkan'],
         ['sexual health', 'gaysexualhealth sexinfo incestaware'],
         ['a Thai place', 'หนองปรือ'],
         ['machine-made names', 'd1sexxxb.cloudfront.net'],
