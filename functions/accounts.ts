@@ -1,4 +1,4 @@
-import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
 import { recordKey } from '../src/core/records/merge';
 import type { SyncedRecord } from '../src/core/records/types';
 import { ServerError } from '../src/core/sync/failures';
@@ -20,6 +20,15 @@ import { purgeAccount } from './handlers/deletion';
 
 type Party = Pick<Caller, 'userId' | 'linkId'>;
 type RecordName = Pick<SyncedRecord, 'type' | 'id'>;
+
+/**
+ * The documents that a transaction locks besides the user document. They are read in one `getAll`, because the SDK
+ * resends a later read that loses a lock conflict with the aborted transaction's id, which can fail permanently.
+ */
+interface ReadSet {
+    recordNames?: readonly RecordName[];
+    documentRefs?: readonly DocumentReference[];
+}
 
 const admit = (user: DocumentSnapshot, { linkId }: Party): Account => {
     const fields = user.data();
@@ -64,24 +73,31 @@ export const openAccount = async (context: Context): Promise<Account> => {
     return user.exists || caller.linkId !== null ? admit(user, caller) : createAccount(context);
 };
 
-/** Reads the account and the named records, lets `decide` change them, and adds the changes to the transaction. */
+/**
+ * Reads the account and the read set, lets `decide` change them, and adds the changes to the transaction. `decide`
+ * receives one snapshot for each of `documentRefs`.
+ */
 export const withLedger = async <Result>(
     { db, transaction, party }: { db: Firestore; transaction: Transaction; party: Party },
-    names: readonly RecordName[],
-    decide: (ledger: Ledger) => Result | Promise<Result>,
+    { recordNames = [], documentRefs = [] }: ReadSet,
+    decide: (ledger: Ledger, snapshots: DocumentSnapshot[]) => Result | Promise<Result>,
 ): Promise<Result> => {
-    const home = userDocument(db, party.userId);
-    const records = home.collection(RECORDS);
-    const keys = new Set(names.filter(({ type }) => type !== 'profile').map(recordKey));
-    const [user, ...stored] = await transaction.getAll(home, ...[...keys].map(key => records.doc(key)));
-    const account = admit(user!, party);
-    const held = stored.flatMap(snapshot => snapshot.data() ?? []).map(fields => recordFrom(fields).record);
+    const userRef = userDocument(db, party.userId);
+    const records = userRef.collection(RECORDS);
+    const keys = new Set(recordNames.filter(({ type }) => type !== 'profile').map(recordKey));
+    const recordRefs = [...keys].map(key => records.doc(key));
+    const [userSnapshot, ...snapshots] = await transaction.getAll(userRef, ...recordRefs, ...documentRefs);
+    const account = admit(userSnapshot!, party);
+    const storedRecords = snapshots
+        .slice(0, recordRefs.length)
+        .flatMap(snapshot => snapshot.data() ?? [])
+        .map(fields => recordFrom(fields).record);
 
-    const ledger = new Ledger(account, held);
-    const result = await decide(ledger);
+    const ledger = new Ledger(account, storedRecords);
+    const result = await decide(ledger, snapshots.slice(recordRefs.length));
     ledger.changes.forEach((change, key) => transaction.set(records.doc(key), recordFields(party.userId, change)));
     if (ledger.account !== account) {
-        transaction.update(home, accountFields(ledger.account));
+        transaction.update(userRef, accountFields(ledger.account));
     }
     return result;
 };
@@ -89,11 +105,11 @@ export const withLedger = async <Result>(
 /** One transaction on the caller's account. A browser that it unlinks loses its Firebase id too. */
 export const changeAccount = async <Result>(
     { auth, db, caller }: Context,
-    names: readonly RecordName[],
+    readSet: ReadSet,
     decide: (ledger: Ledger, transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> => {
     const { result, unlinked } = await db.runTransaction(transaction =>
-        withLedger({ db, transaction, party: caller }, names, async ledger => {
+        withLedger({ db, transaction, party: caller }, readSet, async ledger => {
             const { links } = ledger.account;
             const decided = await decide(ledger, transaction);
             return { result: decided, unlinked: links.filter(id => !ledger.account.links.includes(id)) };

@@ -9,7 +9,7 @@ import {
     proAccount,
     pullRecords,
     pushRecords,
-    serverFor,
+    redeemFromUniqueAddress,
     signedInAccount,
 } from '../support/accounts';
 import { auth, db, documentsOf, hasAuthUser, outcomeOf } from '../support/firestore';
@@ -48,7 +48,7 @@ test('deletion needs no Pro and leaves nothing, and stale devices recreate nothi
     expect(await outcomeOf(pushRecords(account, [aSlip({ deleted: true })]))).toBe('account-deleted');
     expect(await outcomeOf(grantPro(account))).toBe('account-deleted');
     expect(await outcomeOf(pushRecords(browser, [anEvent()]))).toBe('link-revoked');
-    expect(await outcomeOf(serverFor(null).redeemLinkCode({ code, label: '' }))).toBe('code-invalid');
+    expect(await redeemFromUniqueAddress(code)).toBe('code-invalid');
     await expectNothingLeft();
     expect(await pullRecords(await signedInAccount(account.email))).toEqual([]);
 });
@@ -72,6 +72,16 @@ test('a deletion that was cut short is finished at the next contact', async () =
     jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('Killed'));
     await expect(deleteAccount({}, contextSignedInAt(Date.now()))).rejects.toThrow('Killed');
     expect(await outcomeOf(pullRecords(account))).toBe('account-deleted');
+    await expectNothingLeft();
+});
+
+test('a duplicate deletion that fails midway does not recreate the user document', async () => {
+    const duplicateContext = contextSignedInAt(Date.now());
+    await account.server.deleteAccount({});
+    jest.spyOn(auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth unavailable'));
+
+    await expect(deleteAccount({}, duplicateContext)).rejects.toThrow('Auth unavailable');
+
     await expectNothingLeft();
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { callAuth } from '../../dev/emulatorAuth';
 import { localPurchase, localReceipt } from '../../dev/localReceipt';
+import { handleAuthUserDeletion } from '../../functions/handlers/deletion';
 import { redeemLinkCode } from '../../functions/handlers/links';
 import { claimsOf } from '../../functions/jwt';
 import { addressOf } from '../../functions/requests';
@@ -15,6 +16,7 @@ import {
     proAccount,
     pullRecords,
     pushRecords,
+    redeemFromUniqueAddress,
     serverFor,
     signedInAccount,
 } from '../support/accounts';
@@ -42,15 +44,14 @@ beforeEach(async () => {
 const devicesOf = async account => (await pullRecords(account)).filter(({ type }) => type === 'device');
 
 describe('a link code', () => {
-    const redeem = code => outcomeOf(serverFor(null).redeemLinkCode({ code, label: 'Firefox' }));
     const redeemAt = (now, code, address = randomUUID()) =>
         outcomeOf(redeemLinkCode({ code, label: 'Firefox' }, { auth, db, now, address }));
 
     test('works once, however it is typed, and is not stored', async () => {
         const code = await makeLinkCode(owner);
         expect(JSON.stringify(await documentsOf(owner))).not.toContain(code);
-        expect(await redeem(` ${code.toLowerCase().replaceAll('-', ' ')} `)).toBe('accepted');
-        expect(await redeem(code)).toBe('code-invalid');
+        expect(await redeemFromUniqueAddress(` ${code.toLowerCase().replaceAll('-', ' ')} `)).toBe('accepted');
+        expect(await redeemFromUniqueAddress(code)).toBe('code-invalid');
         expect(await devicesOf(owner)).toMatchObject([{ kind: 'desktop_ext', label: 'Firefox' }]);
     });
 
@@ -86,7 +87,7 @@ describe('a link code', () => {
         const links = Array.from({ length: SYNC_LIMITS.linkedBrowsers }, (_, n) => `link-${n}`);
         await db.doc(`users/${owner.uid}`).update({ links });
         expect(await outcomeOf(makeLinkCode(owner))).toBe('too-many-links');
-        expect(await redeem(code)).toBe('too-many-links');
+        expect(await redeemFromUniqueAddress(code)).toBe('too-many-links');
     });
 });
 
@@ -197,6 +198,8 @@ describe('a linked browser', () => {
     test('that deletes its own Firebase id deletes nothing of the owner', async () => {
         await pushRecords(owner, [aSlip()]);
         await callAuth('delete', { idToken: browser.idToken });
+        // The emulator runs the trigger asynchronously, so its handler is also awaited here.
+        await handleAuthUserDeletion({ auth, db }, browser.deviceId);
         expect(await outcomeOf(pullRecords(browser))).toBe('link-revoked');
         expect(await pullRecords(owner)).toHaveLength(2);
     });

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { localPurchase, localReceipt } from '../../dev/localReceipt';
 import { verifyPurchase } from '../../functions/handlers/purchases';
 import { pullChanges } from '../../functions/handlers/sync';
-import { DAY, HOUR } from '../../src/core/days/units';
+import { DAY, HOUR, SECOND } from '../../src/core/days/units';
 import { ServerError } from '../../src/core/sync/failures';
 import { grantPro, signedInAccount } from '../support/accounts';
 import { auth, db, outcomeOf } from '../support/firestore';
@@ -47,6 +47,7 @@ describe('with the real verifiers', () => {
         const at = now => ({ auth, db, verifiers: { apple: apple.verify, google: google.verify }, caller, now });
         return {
             buy: (store, bought = token) => outcomeOf(verifyPurchase({ store, token: bought }, at(START))),
+            verifyAt: (now, store) => verifyPurchase({ store, token }, at(now)),
             pullAt: now => pullChanges({ cursor: null }, at(now)),
         };
     };
@@ -103,6 +104,19 @@ describe('with the real verifiers', () => {
             throw new ServerError('store-unavailable');
         });
         expect(await user.pullAt(START + HOUR)).toMatchObject({ pro: true });
+    });
+
+    test('a delayed store response does not overwrite a renewal that was verified later', async () => {
+        await buyFromApple({ status: 2, expiresDate: day(-1) });
+        const recheckTime = START + HOUR;
+        jest.spyOn(apple, 'verify').mockImplementationOnce(async (...args) => {
+            const expiredResponse = await apple.verify(...args);
+            apple.production.set(token, { expiresDate: day(30) });
+            await user.verifyAt(recheckTime + SECOND, 'apple');
+            return expiredResponse;
+        });
+
+        expect(await user.pullAt(recheckTime)).toMatchObject({ pro: true });
     });
 
     test("a subscription's end is found although the customer had another that ended later", async () => {

@@ -15,4 +15,7 @@ const server = express()
     })
     .listen(0, '127.0.0.1', () => process.send({ port: server.address().port }));
 
+// Under CPU load the idle timeout can close a socket that a client is reusing, which fails that request.
+server.keepAliveTimeout = 0;
+
 process.on('disconnect', () => process.exit());

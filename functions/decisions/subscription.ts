@@ -18,6 +18,8 @@ export interface Purchase {
     claims: string[];
     receipt: Receipt;
     entitlement: Entitlement;
+    /** Start time of the request that fetched `entitlement` from the store. Older documents lack it. */
+    checkedAt?: number;
     recheckAt: number | null;
 }
 
@@ -58,9 +60,11 @@ const datedFrom = (held: Entitlement, told: Entitlement): Entitlement => {
     return told.proStatus === 'grace' && isSamePeriod ? { ...told, proExpiresAt: held.proExpiresAt } : told;
 };
 
-/** A purchase after a newer answer from its store. */
-export const updatedPurchase = (held: Purchase, told: Purchase): Purchase => ({
-    ...told,
-    claims: [...new Set([...held.claims, ...told.claims])],
-    entitlement: datedFrom(held.entitlement, told.entitlement),
-});
+/** Applies a store response to `stored`. Responses can arrive out of order, so the later `checkedAt` wins. */
+export const mergePurchase = (stored: Purchase, incoming: Purchase): Purchase => {
+    const claims = [...new Set([...stored.claims, ...incoming.claims])];
+    if ((incoming.checkedAt ?? 0) < (stored.checkedAt ?? 0)) {
+        return { ...stored, claims };
+    }
+    return { ...incoming, claims, entitlement: datedFrom(stored.entitlement, incoming.entitlement) };
+};

@@ -1,7 +1,7 @@
 import type { DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
 import { ServerError } from '../../src/core/sync/failures';
 import { SYNC_LIMITS } from '../../src/core/sync/protocol';
-import { deleteAuthUsers } from '../authUsers';
+import { deleteAuthUsers, hasAuthUser } from '../authUsers';
 import type { Backend, Handler } from '../context';
 import { userDocument } from '../documents';
 
@@ -37,13 +37,16 @@ export const purgeAccount = async ({ auth }: Backend, userSnapshot: DocumentSnap
 };
 
 export const deleteAccount: Handler<'deleteAccount'> = async (_request, context) => {
-    const { db, caller, now } = context;
+    const { auth, db, caller, now } = context;
     if (now - caller.signedInAt > SYNC_LIMITS.recentSignIn) {
         throw new ServerError('recent-sign-in-required');
     }
     const userSnapshot = await db.runTransaction(async transaction => {
         const snapshot = await transaction.get(userDocument(db, caller.userId));
-        writeClosingMarker(transaction, snapshot);
+        // If neither exists, a concurrent deletion has finished, and no later request would remove a new marker.
+        if (snapshot.exists || (await hasAuthUser(auth, caller.userId))) {
+            writeClosingMarker(transaction, snapshot);
+        }
         return snapshot;
     });
     await purgeAccount(context, userSnapshot);

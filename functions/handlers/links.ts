@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { MINUTE } from '../../src/core/days/units';
 import { failedWith, ServerError } from '../../src/core/sync/failures';
 import { LINK_CODE_ALPHABET, LINK_CODE_LENGTH, readLinkCode } from '../../src/core/sync/linkCode';
@@ -17,7 +17,7 @@ export const createLinkCode: Handler<'createLinkCode'> = async (_request, contex
     await accountWithPro(context);
     const code = readLinkCode(Array.from({ length: LINK_CODE_LENGTH }, randomLetter).join(''))!;
     const expiresAt = now + SYNC_LIMITS.linkCodeLifetime;
-    await changeAccount(context, [], ({ account }, transaction) => {
+    await changeAccount(context, {}, ({ account }, transaction) => {
         requireRoomForLink(account);
         // An account has one code at a time, so a new one ends the last.
         transaction.set(userDocument(db, caller.userId).collection(LINK_CODES).doc('current'), {
@@ -29,40 +29,68 @@ export const createLinkCode: Handler<'createLinkCode'> = async (_request, contex
     return { code, expiresAt };
 };
 
+const getRateLimitRef = ({ db, address, now }: AnonymousContext) =>
+    db.collection(WRONG_CODES).doc(digest(`${address} ${Math.floor(now / MINUTE)}`));
+
+const getFailureCount = (rateLimitSnapshot: DocumentSnapshot): number => rateLimitSnapshot.get('count') ?? 0;
+
+const enforceRateLimit = (rateLimitSnapshot: DocumentSnapshot): void => {
+    if (getFailureCount(rateLimitSnapshot) >= SYNC_LIMITS.wrongCodesPerMinute) {
+        throw new ServerError('too-many-tries');
+    }
+};
+
+const recordFailedAttempt = (context: AnonymousContext): Promise<void> =>
+    context.db.runTransaction(async transaction => {
+        const rateLimitSnapshot = await transaction.get(getRateLimitRef(context));
+        enforceRateLimit(rateLimitSnapshot);
+        transaction.set(rateLimitSnapshot.ref, {
+            count: getFailureCount(rateLimitSnapshot) + 1,
+            expiresAt: Timestamp.fromMillis(context.now + MINUTE),
+        });
+    });
+
+/** Deletes `code` and links a browser to its account. Returns null if `code` is unknown, used, replaced or expired. */
+const consumeLinkCode = async (context: AnonymousContext, code: string, label: string) => {
+    const { auth, db, now } = context;
+    const codeDigest = digest(code);
+    // The query runs outside the transaction, so it locks no other account's code.
+    const [match] = (await db.collectionGroup(LINK_CODES).where('digest', '==', codeDigest).get()).docs;
+    if (!match) {
+        return null;
+    }
+    const deviceId = LINK_PREFIX + randomUUID();
+    const party = { userId: match.get('userId'), linkId: null };
+    const documentRefs = [getRateLimitRef(context), match.ref];
+
+    return db.runTransaction(transaction =>
+        withLedger({ db, transaction, party }, { documentRefs }, async (ledger, [rateLimitSnapshot, codeSnapshot]) => {
+            enforceRateLimit(rateLimitSnapshot!);
+            const storedCode = codeSnapshot!.data();
+            if (storedCode?.digest !== codeDigest || storedCode.expiresAt.toMillis() <= now) {
+                return null;
+            }
+            addLink(ledger, deviceId, label, now);
+            transaction.delete(match.ref);
+            // Signed before the commit, so a signing failure rolls back the code deletion and the device record.
+            return { customToken: await auth.createCustomToken(deviceId, { owner: party.userId }), deviceId };
+        }),
+    );
+};
+
 export const redeemLinkCode: Handler<'redeemLinkCode', AnonymousContext> = async (request, context) => {
-    const { auth, db, address, now } = context;
     const code = readLinkCode(request.code);
     if (!code) {
         throw new ServerError('code-invalid');
     }
-    const deviceId = LINK_PREFIX + randomUUID();
-    const tally = db.collection(WRONG_CODES).doc(digest(`${address} ${Math.floor(now / MINUTE)}`));
-
-    const redeeming = db.runTransaction(async transaction => {
-        const wrongCodes: number = (await transaction.get(tally)).get('count') ?? 0;
-        if (wrongCodes >= SYNC_LIMITS.wrongCodesPerMinute) {
-            throw new ServerError('too-many-tries');
-        }
-        // Only the one document is locked, so that other accounts' codes are not held up.
-        const [found] = (await db.collectionGroup(LINK_CODES).where('digest', '==', digest(code)).get()).docs;
-        const match = found && (await transaction.get(found.ref));
-        if (!match || match.get('digest') !== digest(code) || match.get('expiresAt').toMillis() <= now) {
-            transaction.set(tally, { count: wrongCodes + 1, expiresAt: Timestamp.fromMillis(now + MINUTE) });
-            return null;
-        }
-        const party = { userId: match.get('userId'), linkId: null };
-        await withLedger({ db, transaction, party }, [], ledger => addLink(ledger, deviceId, request.label, now));
-        transaction.delete(match.ref);
-        // Signed before the commit, so a failure leaves the code unused and no device behind.
-        return auth.createCustomToken(deviceId, { owner: party.userId });
-    });
-    const customToken = await redeeming.catch(error =>
+    const link = await consumeLinkCode(context, code, request.label).catch(error =>
         failedWith(error, 'account-deleted') ? null : Promise.reject(error),
     );
-    if (!customToken) {
+    if (!link) {
+        await recordFailedAttempt(context);
         throw new ServerError('code-invalid');
     }
-    return { customToken, deviceId };
+    return link;
 };
 
 /** The owner unlinks any browser, and a browser only itself. */
@@ -72,7 +100,9 @@ export const revokeLink: Handler<'revokeLink'> = async ({ deviceId }, context) =
         throw new ServerError('not-allowed');
     }
     await openAccount(context);
-    await changeAccount(context, [{ type: 'device', id: deviceId }], ledger => removeLink(ledger, deviceId, now));
+    await changeAccount(context, { recordNames: [{ type: 'device', id: deviceId }] }, ledger =>
+        removeLink(ledger, deviceId, now),
+    );
     return {};
 };
 
@@ -82,6 +112,8 @@ export const sendHeartbeat: Handler<'sendHeartbeat'> = async (heartbeat, context
         throw new ServerError('not-allowed');
     }
     await accountWithPro(context);
-    await changeAccount(context, [{ type: 'device', id }], ledger => noteHeartbeat(ledger, id, heartbeat, context.now));
+    await changeAccount(context, { recordNames: [{ type: 'device', id }] }, ledger =>
+        noteHeartbeat(ledger, id, heartbeat, context.now),
+    );
     return {};
 };

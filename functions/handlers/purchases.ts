@@ -6,34 +6,36 @@ import type { Receipt } from '../../src/core/sync/protocol';
 import { changeAccount, openAccount } from '../accounts';
 import type { Context, Handler } from '../context';
 import type { Account } from '../decisions/account';
-import { nextCheck, SOONEST_RECHECK, standingOf, updatedPurchase, type Purchase } from '../decisions/subscription';
+import { mergePurchase, nextCheck, SOONEST_RECHECK, standingOf, type Purchase } from '../decisions/subscription';
 import { digest, PURCHASE_LOCKS, PURCHASES, userDocument } from '../documents';
 
 const purchasesOf = ({ db, caller }: Context) => userDocument(db, caller.userId).collection(PURCHASES);
 const readPurchases = async (context: Context) =>
     (await purchasesOf(context).get()).docs.map(stored => stored.data() as Purchase);
 
+const getClaimLockRefs = ({ db }: Context, claims: string[]) =>
+    claims.map(claim => db.collection(PURCHASE_LOCKS).doc(claim.slice(0, 4)));
+
 /**
- * Accounts that claim one purchase at the same moment meet on a lock document, so one of them runs again and finds
- * the other's claim. A lock is shared by many purchases and says nothing about any.
+ * `transaction` must have read the lock documents of `claims`. Concurrent claims to one purchase conflict on them, so
+ * one transaction retries and finds the other's claim. A lock is shared by many purchases and identifies none.
  */
-const requireUnclaimed = async ({ db, caller }: Context, transaction: Transaction, claims: string[]) => {
-    const locks = claims.map(claim => db.collection(PURCHASE_LOCKS).doc(claim.slice(0, 4)));
-    await transaction.getAll(...locks);
+const requireUnclaimed = async (context: Context, transaction: Transaction, claims: string[]) => {
+    const { db, caller } = context;
     const holders = await db.collectionGroup(PURCHASES).where('claims', 'array-contains-any', claims).get();
     if (holders.docs.some(holder => holder.get('userId') !== caller.userId)) {
         throw new ServerError('purchase-in-use');
     }
-    locks.forEach(lock => transaction.set(lock, { turn: randomUUID() }));
+    getClaimLockRefs(context, claims).forEach(lockRef => transaction.set(lockRef, { turn: randomUUID() }));
 };
 
 /** Stores the purchase that `decide` makes of the one held under this key, and the account's standing with it. */
 const changePurchase = (
     context: Context,
-    key: string,
+    { key, claims }: Purchase,
     decide: (held: Purchase | undefined, transaction: Transaction) => Purchase | Promise<Purchase>,
 ): Promise<Account> =>
-    changeAccount(context, [], async (ledger, transaction) => {
+    changeAccount(context, { documentRefs: getClaimLockRefs(context, claims) }, async (ledger, transaction) => {
         const { caller, now } = context;
         // Purchases change only together with the user's document, which this transaction has locked.
         const own = await readPurchases(context);
@@ -45,17 +47,17 @@ const changePurchase = (
     });
 
 /** Binds the purchase to the caller's account, unless another holds it or the one that it replaces. */
-const keepPurchase = (context: Context, told: Purchase): Promise<Account> =>
-    changePurchase(context, told.key, async (held, transaction) => {
-        if (told.claims.some(claim => !held?.claims.includes(claim))) {
-            await requireUnclaimed(context, transaction, told.claims);
+const savePurchase = (context: Context, incoming: Purchase): Promise<Account> =>
+    changePurchase(context, incoming, async (stored, transaction) => {
+        if (incoming.claims.some(claim => !stored?.claims.includes(claim))) {
+            await requireUnclaimed(context, transaction, incoming.claims);
         }
-        return held ? updatedPurchase(held, told) : told;
+        return stored ? mergePurchase(stored, incoming) : incoming;
     });
 
 /** Leaves the entitlement alone, since another call may have had a newer answer meanwhile. */
 const askAgainSoon = (context: Context, purchase: Purchase): Promise<Account> =>
-    changePurchase(context, purchase.key, (held = purchase) => ({ ...held, recheckAt: context.now + SOONEST_RECHECK }));
+    changePurchase(context, purchase, (stored = purchase) => ({ ...stored, recheckAt: context.now + SOONEST_RECHECK }));
 
 /** With a `key`, only an answer about that very subscription counts. */
 const askStore = async (context: Context, receipt: Receipt, key?: string): Promise<Account> => {
@@ -64,8 +66,9 @@ const askStore = async (context: Context, receipt: Receipt, key?: string): Promi
     const isWanted = (subscriptionId: string) => key === undefined || keyOf(subscriptionId) === key;
     const { id, replaces, entitlement, acknowledge } = await verifiers[receipt.store](receipt.token, now, isWanted);
     const claims = (replaces ? [id, replaces] : [id]).map(keyOf);
-    const purchase = { key: keyOf(id), claims, receipt, entitlement, recheckAt: nextCheck(entitlement, now) };
-    const account = await keepPurchase(context, purchase);
+    const recheckAt = nextCheck(entitlement, now);
+    const purchase = { key: keyOf(id), claims, receipt, entitlement, checkedAt: now, recheckAt };
+    const account = await savePurchase(context, purchase);
     try {
         await acknowledge?.();
         return account;
@@ -82,7 +85,8 @@ const recheck = (context: Context, purchase: Purchase): Promise<Account> =>
             return askAgainSoon(context, purchase);
         }
         const entitlement = { ...purchase.entitlement, proStatus: 'expired', willRenew: false } as const;
-        return keepPurchase(context, { ...purchase, entitlement, recheckAt: nextCheck(entitlement, context.now) });
+        const recheckAt = nextCheck(entitlement, context.now);
+        return savePurchase(context, { ...purchase, entitlement, checkedAt: context.now, recheckAt });
     });
 
 /** The caller's account, after asking the stores again about any purchase that has gone stale. */

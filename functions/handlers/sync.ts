@@ -10,10 +10,9 @@ export const pushChanges: Handler<'pushChanges'> = async ({ records: sent, curso
     const { caller, now } = context;
     const records = readRecords(sent);
     await currentAccount(context);
-    return changeAccount(
-        context,
-        records.filter(record => record !== null),
-        ledger => applyPush(ledger, { records, cursor, linkId: caller.linkId, now }),
+    const recordNames = records.filter(record => record !== null);
+    return changeAccount(context, { recordNames }, ledger =>
+        applyPush(ledger, { records, cursor, linkId: caller.linkId, now }),
     );
 };
 
