@@ -26,7 +26,12 @@ const withLatency = server => ({
 });
 
 /** The app's whole store, with no screens. Opening the same `storage` and `native` again is a restart. */
-export const openPhoneStore = async ({ storage = memoryStorage(), native = { queue: [] }, backend } = {}) => {
+export const openPhoneStore = async ({
+    storage = memoryStorage(),
+    native = { queue: [] },
+    backend,
+    billing = null,
+} = {}) => {
     const account = { id: 'owner', email: null, createdAt: null, usesApple: false };
     const server = backend && withLatency(backend.serverFor(null));
     const services = {
@@ -35,7 +40,7 @@ export const openPhoneStore = async ({ storage = memoryStorage(), native = { que
         notifications: { replaceScheduled: async () => undefined },
         links: { subscribe: () => undefined },
         network: { onReconnect: () => undefined },
-        billing: null,
+        billing,
         auth: server && {
             signInWith: async () => ({ account, server, keep: async () => undefined }),
             serverFor: () => server,

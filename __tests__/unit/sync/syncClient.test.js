@@ -313,6 +313,20 @@ describe("a browser's heartbeat", () => {
     });
 });
 
+test('an offline unlink is still sent after another phone has renamed the browser', async () => {
+    const browserRecord = { type: 'device', id: BROWSER };
+    backend.link(BROWSER);
+    const [offlinePhone, otherPhone] = [await synced(), await synced()];
+    await change(offlinePhone, browserRecord, { deleted: true });
+    backend.now += MINUTE;
+    await change(otherPhone, browserRecord, { label: 'Shared laptop' });
+    await otherPhone.sync();
+
+    await offlinePhone.sync();
+
+    expect(backend.account.links).toEqual([]);
+});
+
 test('the stored cursor of format 1 still opens', async () => {
     const phone = await open({ storage: memoryStorage(new Map(Object.entries(storedState))) });
     expect(phone.client.status().lastSyncedAt).toBe(Date.UTC(2026, 0, 1));

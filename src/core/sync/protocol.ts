@@ -22,6 +22,10 @@ export const LINK_PREFIX = 'link-';
 
 export const isLinkId = (id: string): boolean => id.startsWith(LINK_PREFIX);
 
+/** True for the deleted device record of a linked browser. The server applies it regardless of `updatedAt`. */
+export const isLinkRevocation = (record: SyncedRecord): boolean =>
+    record.type === 'device' && record.deleted && isLinkId(record.id);
+
 export const SYNC_LIMITS = {
     requestBytes: 1024 * 1024,
     recordsPerPush: 500,

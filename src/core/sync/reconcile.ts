@@ -2,6 +2,7 @@ import { recordKey, sameRecord } from '../records/merge';
 import { RECORD_TYPES } from '../records/schemas';
 import type { SyncedRecord } from '../records/types';
 import type { Entry, RecordStore } from '../storage/recordStore';
+import { isLinkRevocation } from './protocol';
 import { clamped, mergeIntoAccount } from './travel';
 
 // Each of these runs inside `store.transact` and returns the entries to write.
@@ -13,6 +14,10 @@ export const afterPull = (store: RecordStore, pulled: readonly SyncedRecord[]): 
             const ours = store.entry(record.type, record.id);
             if (!ours) {
                 return true;
+            }
+            // A later rename from another phone must not remove a revocation from the outbox.
+            if (ours.pending && isLinkRevocation(ours.record)) {
+                return false;
             }
             return ours.pending ? mergeIntoAccount(record, ours.record) === record : !sameRecord(ours.record, record);
         })

@@ -1,5 +1,5 @@
 import { HOUR } from '../days/units';
-import type { SyncedRecord } from '../records/types';
+import type { Entitlement, SyncedRecord } from '../records/types';
 import { createInTurn } from '../storage/inTurn';
 import { ServerError, type RecordRefusal } from './failures';
 import { FIRST_CURSOR, isLinkId, SYNC_LIMITS, type Cursor, type ReplyOf } from './protocol';
@@ -36,6 +36,7 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
     let pro = true;
     let mayLackRecords = store.openedIncomplete;
     let savedEntitlement = '';
+    let isPulledEntitlementStale = false;
     let nextRound: Promise<SyncStatus> | null = null;
     let status: SyncStatus = {
         syncing: false,
@@ -73,10 +74,14 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
 
     const sendable = () => store.pending().filter(record => !refusals.has(record) && (pro || isDeletion(record)));
 
-    const keepPage = async ({ entitlement, profile, records, cursor }: ReplyOf<'pullChanges'>) => {
-        if (JSON.stringify(entitlement) !== savedEntitlement) {
-            await options.saveEntitlement(entitlement);
-            savedEntitlement = JSON.stringify(entitlement);
+    const saveEntitlement = async (entitlement: Entitlement) => {
+        await options.saveEntitlement(entitlement);
+        savedEntitlement = JSON.stringify(entitlement);
+    };
+
+    const savePage = async ({ entitlement, profile, records, cursor }: ReplyOf<'pullChanges'>) => {
+        if (!isPulledEntitlementStale && JSON.stringify(entitlement) !== savedEntitlement) {
+            await saveEntitlement(entitlement);
         }
         // Only a server that was restored from a backup moves a cursor back. A browser's copies are partial.
         if (cursor.deletions < state.get().cursor.deletions && !isLinkId(accountId)) {
@@ -92,8 +97,9 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
             await write(() => remember({ cursor: FIRST_CURSOR, damagedCopies: store.damagedCopies() }));
             mayLackRecords = false;
         }
+        isPulledEntitlementStale = false;
         const page = await server.pullChanges({ cursor: state.get().cursor }, signal);
-        await write(() => keepPage(page));
+        await write(() => savePage(page));
         pro = page.pro;
         return page.more ? pull() : page.serverTime;
     };
@@ -175,6 +181,11 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
 
     return {
         sync: () => (nextRound ??= rounds(runRound)),
+        setEntitlement: entitlement =>
+            write(async () => {
+                isPulledEntitlementStale = true;
+                await saveEntitlement(entitlement);
+            }),
         hasChangesToSend: () => sendable().length > 0,
         status: () => status,
         subscribe: listener => {

@@ -1,10 +1,11 @@
 import { hasPro } from '../../core/entitlement';
+import { createInTurn } from '../../core/storage/inTurn';
 import { failedWith } from '../../core/sync/failures';
 import type { BillingService, StoreEntitlement } from '../../types/billing';
-import type { AppThunk } from '../types';
+import type { AppThunk, StoreContext } from '../types';
 import { selectAccount } from './selectors';
-import { storedEntitlement, storedPurchase } from './state';
-import { accountServer, syncNow } from './sync';
+import { storedPurchase } from './state';
+import { accountServer, setEntitlement, syncNow } from './sync';
 
 export type PurchaseOutcome =
     | 'active'
@@ -17,21 +18,36 @@ export type PurchaseOutcome =
     | 'refused'
     | 'unreachable';
 
-/** The receipt is stored first, and stays until the server has given a final answer. */
-const confirm =
+const verificationQueues = new WeakMap<StoreContext, ReturnType<typeof createInTurn>>();
+
+/** Runs verifications serially, so their writes cannot be reordered. Skips one whose account has since signed out. */
+const enqueueVerification =
+    <Result>(verification: AppThunk<Promise<Result>>): AppThunk<Promise<Result | 'unconfirmed'>> =>
+    (dispatch, getState, context) => {
+        const accountId = selectAccount(getState())?.id;
+        const enqueue = verificationQueues.get(context) ?? createInTurn();
+        verificationQueues.set(context, enqueue);
+        return enqueue(async () =>
+            selectAccount(getState())?.id === accountId ? dispatch(verification) : 'unconfirmed',
+        );
+    };
+
+/** Stores the receipt before sending it. `awaitsServer` stays true until the server accepts or rejects it. */
+const verifyReceipt =
     (latest: StoreEntitlement): AppThunk<Promise<PurchaseOutcome>> =>
     async (dispatch, getState) => {
-        const buyer = selectAccount(getState())?.id;
-        // On a full disk the store still has the purchase, and the next sync brings the entitlement.
-        const keep = async (write: AppThunk) =>
-            selectAccount(getState())?.id === buyer && dispatch(write).catch(() => undefined);
-        const note = (awaitsServer: boolean) => keep(storedPurchase.update(() => ({ latest, awaitsServer })));
+        const accountId = selectAccount(getState())?.id;
+        // Write errors are ignored: the app store retains the purchase, and the next pull returns the entitlement.
+        const writeIfSignedIn = async (write: AppThunk) =>
+            selectAccount(getState())?.id === accountId && dispatch(write).catch(() => undefined);
+        const saveReceipt = (awaitsServer: boolean) =>
+            writeIfSignedIn(storedPurchase.update(() => ({ latest, awaitsServer })));
 
-        await note(true);
+        await saveReceipt(true);
         try {
             const { entitlement } = await dispatch(accountServer).verifyPurchase(latest.receipt);
-            await keep(storedEntitlement.update(() => entitlement));
-            await note(false);
+            await writeIfSignedIn(setEntitlement(entitlement));
+            await saveReceipt(false);
             void dispatch(syncNow);
             return hasPro(entitlement, Date.now()) ? 'active' : 'ended';
         } catch (error) {
@@ -39,16 +55,18 @@ const confirm =
             if (!inUse && !failedWith(error, 'purchase-invalid')) {
                 return 'unconfirmed';
             }
-            await note(false);
+            await saveReceipt(false);
             return inUse ? 'inUse' : 'invalid';
         }
     };
+
+const confirmPurchase = (purchase: StoreEntitlement) => enqueueVerification(verifyReceipt(purchase));
 
 export const buy =
     (billing: BillingService, planId: string): AppThunk<Promise<PurchaseOutcome>> =>
     dispatch =>
         billing.purchase(planId).then(
-            result => (result.outcome === 'purchased' ? dispatch(confirm(result.entitlement)) : result.outcome),
+            result => (result.outcome === 'purchased' ? dispatch(confirmPurchase(result.entitlement)) : result.outcome),
             () => 'unreachable',
         );
 
@@ -56,22 +74,32 @@ export const restore =
     (billing: BillingService): AppThunk<Promise<PurchaseOutcome>> =>
     dispatch =>
         billing.restore().then(
-            found => (found ? dispatch(confirm(found)) : 'nothingToRestore'),
+            found => (found ? dispatch(confirmPurchase(found)) : 'nothingToRestore'),
             () => 'unreachable',
         );
 
 const gistOf = (told: StoreEntitlement | null) =>
     told && [told.receipt.token, told.proStatus, told.proExpiresAt, told.willRenew].join();
 
+/** Verifies `reported` if it differs from the stored receipt, and retries a receipt that is still unconfirmed. */
+const verifyIfNeeded =
+    (reported: StoreEntitlement | null | undefined): AppThunk =>
+    async (dispatch, getState) => {
+        const { latest, awaitsServer } = getState().account.purchase;
+        const current = reported ?? latest;
+        if (current && (awaitsServer || gistOf(current) !== gistOf(latest))) {
+            await dispatch(verifyReceipt(current));
+        }
+    };
+
 /** Tells the server whatever it has not heard: a purchase cut short, a renewal, a cancellation. */
 export const checkStore: AppThunk = async (dispatch, getState, { services }) => {
     if (!selectAccount(getState())) {
         return;
     }
-    const told = await services.billing?.getEntitlement().catch(() => null);
-    const { latest, awaitsServer } = getState().account.purchase;
-    const current = told ?? latest;
-    if (current && (awaitsServer || gistOf(current) !== gistOf(latest))) {
-        await dispatch(confirm(current));
+    const reported = await services.billing?.getEntitlement().catch(() => null);
+    // The user can sign out while the app store responds.
+    if (selectAccount(getState())) {
+        await dispatch(enqueueVerification(verifyIfNeeded(reported)));
     }
 };

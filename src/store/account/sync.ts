@@ -1,4 +1,5 @@
 import { isOwnWork } from '../../core/account/ownRecords';
+import type { Entitlement } from '../../core/records/types';
 import { ServerError } from '../../core/sync/failures';
 import type { Server } from '../../core/sync/protocol';
 import { startSyncScheduler, type SyncScheduler } from '../../core/sync/scheduler';
@@ -71,6 +72,14 @@ const withScheduler =
 
 export const syncNow = withScheduler(scheduler => scheduler.syncNow());
 export const setInUse = (inUse: boolean) => withScheduler(scheduler => scheduler.setInUse(inUse));
+
+/** Writes through the sync client, which orders the write against pulls and rejects it once a sign-out has started. */
+export const setEntitlement =
+    (entitlement: Entitlement): AppThunk =>
+    async dispatch => {
+        const sync = await dispatch(ensureRunning);
+        await sync?.client.setEntitlement(entitlement);
+    };
 
 /** Stops sync until it is released, and clears the records, the cursor and whose they were. */
 export const eraseSynced: AppThunk = async dispatch => {
