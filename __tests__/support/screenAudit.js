@@ -17,6 +17,21 @@ const layoutFaults = () =>
             return element.dir === 'auto' && spills ? [`clipped: ${name}`] : [];
         });
 
+// Runs in the page: style combinations that CSS lays out correctly and Yoga, the native layout engine, does not.
+const findYogaConflicts = () =>
+    [...document.querySelectorAll('#app div, #app button, [aria-modal=true] *')].flatMap(element => {
+        const style = getComputedStyle(element);
+        const parentStyle = getComputedStyle(element.parentElement);
+        const hasParentInset = parentStyle.paddingInline !== '0px' || parentStyle.borderInlineWidth !== '0px';
+        if (style.minWidth.endsWith('%') && parentStyle.flexWrap === 'wrap' && hasParentInset) {
+            return [`percentage minWidth in a wrapping row with padding or a border: ${element.textContent}`];
+        }
+        if (!style.aspectRatio.startsWith('auto') && style.maxWidth !== 'none') {
+            return [`aspectRatio with maxWidth: ${element.textContent}`];
+        }
+        return [];
+    });
+
 // react-native-web ignores the system's text size, so this enlarges each text as a phone would. Tab labels stay put.
 const LARGE_TEXT = 'div[dir=auto]:not([role=tablist] *) { zoom: 2 } :is(h1, h2)[dir=auto] { zoom: 1.4 }';
 
@@ -41,6 +56,7 @@ export const expectFinished = async ({ page }, name) => {
             .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html.slice(-120)}`)),
     );
     expect({ name, serious }).toEqual({ name, serious: [] });
+    expect({ name, conflicts: await page.evaluate(findYogaConflicts) }).toEqual({ name, conflicts: [] });
 
     // Lists take a moment to measure themselves again.
     const expectTidy = () =>

@@ -34,9 +34,12 @@ const Button: FC<ButtonProps> = ({ label, onPress, variant = 'primary', glyph, d
                 backgroundColor={fill}>
                 {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
                 {glyph && !busy && <Glyph shape={glyph} color={ink} size={18} />}
-                <Text variant="strong" color={ink} style={styles.label}>
-                    {label}
-                </Text>
+                {/* Yoga does not shrink a Text that has reached its maxWidth. */}
+                <Box flexShrink={1}>
+                    <Text variant="strong" color={ink} textAlign="center">
+                        {label}
+                    </Text>
+                </Box>
             </Box>
         </Tappable>
     );
@@ -52,7 +55,6 @@ const looks: Record<ButtonVariant, { fill: Hue; ink: Hue; edge?: Hue }> = {
 
 const styles = StyleSheet.create({
     body: { minHeight: 48, borderWidth: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-    label: { flexShrink: 1, textAlign: 'center' },
 });
 
 export default Button;

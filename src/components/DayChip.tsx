@@ -16,21 +16,20 @@ interface DayChipProps {
 const DayChip: FC<DayChipProps> = ({ state, today, number }) => {
     const { fill, edge, ink } = looks[state];
     return (
-        <Box
-            borderRadius="pill"
-            borderColor={today ? 'blue' : 'transparent'}
-            style={[styles.ring, number === undefined && styles.key]}>
-            <Box
-                borderRadius="pill"
-                backgroundColor={fill}
-                borderColor={edge}
-                borderStyle={state === 'slipped' ? 'dashed' : 'solid'}
-                style={styles.chip}>
-                {number !== undefined && (
-                    <Text variant="label" color={ink} maxFontSizeMultiplier={1.2} style={styles.number}>
-                        {number}
-                    </Text>
-                )}
+        <Box style={[styles.container, number === undefined && styles.key]}>
+            <Box borderRadius="pill" borderColor={today ? 'blue' : 'transparent'} style={styles.ring}>
+                <Box
+                    borderRadius="pill"
+                    backgroundColor={fill}
+                    borderColor={edge}
+                    borderStyle={state === 'slipped' ? 'dashed' : 'solid'}
+                    style={styles.chip}>
+                    {number !== undefined && (
+                        <Text variant="label" color={ink} maxFontSizeMultiplier={1.2} style={styles.number}>
+                            {number}
+                        </Text>
+                    )}
+                </Box>
             </Box>
         </Box>
     );
@@ -44,7 +43,9 @@ const looks: Record<DayState, { fill: Hue; edge: Hue; ink: Hue }> = {
 };
 
 const styles = StyleSheet.create({
-    ring: { width: '100%', maxWidth: 44, aspectRatio: 1, borderWidth: 2, padding: 2 },
+    // Yoga applies aspectRatio before maxWidth, so one view with both would be taller than it is wide.
+    container: { width: '100%', maxWidth: 44 },
+    ring: { width: '100%', aspectRatio: 1, borderWidth: 2, padding: 2 },
     key: { width: 22 },
     // Wider than a small phone's chip, so that two enlarged digits never wrap.
     number: { minWidth: 30, textAlign: 'center' },
