@@ -1,6 +1,6 @@
-import { useEffect, type FC } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { FC } from 'react';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ProblemProps {
     /** Nothing is drawn without one. */
@@ -8,11 +8,7 @@ interface ProblemProps {
 }
 
 const Problem: FC<ProblemProps> = ({ text }) => {
-    useEffect(() => {
-        if (text) {
-            AccessibilityInfo.announceForAccessibility(text);
-        }
-    }, [text]);
+    useAnnouncement(text);
     return text ? (
         <Text variant="label" color="coral" role="alert">
             {text}

@@ -1,11 +1,13 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { FC } from 'react';
+import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Box from './Box';
 import Card from './Card';
 import GlyphButton from './GlyphButton';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
     title: string;
@@ -18,11 +20,23 @@ interface StepperProps {
     onChange: (value: number) => void;
 }
 
+const MIN_TITLE_WIDTH = 105;
+
 const Stepper: FC<StepperProps> = ({ title, detail, value, text, range: { min, max }, step = 1, onChange }) => {
     const { t } = useTranslation();
+    const { fontScale } = useWindowDimensions();
+    const [requestedValue, setRequestedValue] = useState<number | null>(null);
+    useAnnouncement(value === requestedValue && text);
+
+    const requestValue = (nextValue: number) => {
+        setRequestedValue(nextValue);
+        onChange(nextValue);
+    };
+
     return (
         <Card flexDirection="row" flexWrap="wrap" alignItems="center" gap="s" paddingVertical="s" paddingRight="s">
-            <Box flexGrow={1} flexShrink={1} flexBasis={105}>
+            {/* No flexShrink: Yoga ignores the flexBasis of a row's only child that both grows and shrinks. */}
+            <Box flexGrow={1} flexBasis={MIN_TITLE_WIDTH * fontScale} maxWidth="100%">
                 <Text variant="strong">{title}</Text>
                 {detail !== undefined && <Text variant="caption">{detail}</Text>}
             </Box>
@@ -32,7 +46,7 @@ const Stepper: FC<StepperProps> = ({ title, detail, value, text, range: { min, m
                     glyph={Minus}
                     label={t('less', { what: title })}
                     disabled={value <= min}
-                    onPress={() => onChange(Math.max(min, value - step))}
+                    onPress={() => requestValue(Math.max(min, value - step))}
                 />
                 <Box minWidth={44} alignItems="center">
                     <Text variant="strong" aria-live="polite">
@@ -44,7 +58,7 @@ const Stepper: FC<StepperProps> = ({ title, detail, value, text, range: { min, m
                     glyph={Plus}
                     label={t('more', { what: title })}
                     disabled={value >= max}
-                    onPress={() => onChange(Math.min(max, value + step))}
+                    onPress={() => requestValue(Math.min(max, value + step))}
                 />
             </Box>
         </Card>

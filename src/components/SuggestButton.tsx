@@ -2,6 +2,7 @@ import { useState, type FC } from 'react';
 import Box from './Box';
 import Button from './Button';
 import Text from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Status = 'ask' | 'noted' | 'failed';
 
@@ -13,6 +14,7 @@ interface SuggestButtonProps {
 /** Opens nothing: it leaves a suggestion to confirm in a calmer moment. */
 const SuggestButton: FC<SuggestButtonProps> = ({ textOf, onSuggest }) => {
     const [status, setStatus] = useState<Status>('ask');
+    useAnnouncement(status !== 'ask' && textOf(status));
     const suggest = () =>
         onSuggest().then(
             () => setStatus('noted'),

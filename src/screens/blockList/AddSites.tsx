@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Problem from '../../components/Problem';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { domainSet } from '../../core/matching/domainSet';
 import type { SiteItem, SkipCause } from '../../core/protection/listItems';
 import type { RuleKind } from '../../core/records/vocabulary';
@@ -36,6 +37,8 @@ const AddSites: FC<AddSitesProps> = ({ kind, text, onChangeText }) => {
     const waitNote = useWaitNote();
     const allowed = useAppSelector(selectRuleDomains).allow;
     const [{ note, error, movable = [] }, setAnswer] = useState<Answer>({});
+    // `Problem` announces `error`, which a second announcement would interrupt.
+    useAnnouncement(!error && note);
 
     const noteOn = (added: readonly SiteItem[]): string => {
         const addedDomains = new Set(added.map(site => site.domain));

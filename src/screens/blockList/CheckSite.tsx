@@ -6,6 +6,7 @@ import Box from '../../components/Box';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { cleanDomain } from '../../core/domains/clean';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectMatcher } from '../../store/protection/matcher';
@@ -41,17 +42,17 @@ const Verdict: FC<{ domain: string }> = ({ domain }) => {
     const { t } = useTranslation('blockList');
     const add = useQuickAdd();
     const { blocked, cause } = useAppSelector(selectMatcher).matchHost(domain);
+    const title = t(blocked ? 'check.blocked' : 'check.loads');
+    useAnnouncement(title);
     const block = { label: t('check.block'), onPress: () => add([domain], 'block') };
     return (
-        <Box aria-live="polite">
-            <Notice
-                accent={blocked ? 'green' : 'blue'}
-                glyph={blocked ? ShieldCheck : Globe}
-                title={t(blocked ? 'check.blocked' : 'check.loads')}
-                text={t(`check.causes.${cause}`)}
-                actions={blocked || cause === 'user-allow' ? undefined : [block]}
-            />
-        </Box>
+        <Notice
+            accent={blocked ? 'green' : 'blue'}
+            glyph={blocked ? ShieldCheck : Globe}
+            title={title}
+            text={t(`check.causes.${cause}`)}
+            actions={blocked || cause === 'user-allow' ? undefined : [block]}
+        />
     );
 };
 

@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import CardList from '../../components/CardList';
 import ConfirmPopup from '../../components/ConfirmPopup';
 import EmptyState from '../../components/EmptyState';
@@ -26,7 +27,9 @@ const HistoryView: FC = () => {
     return (
         <>
             {entries.length === 0 ? (
-                <EmptyState glyph={List} title={t('history.empty')} body={t('history.emptyBody')} />
+                <ScrollView contentContainerStyle={styles.emptyContent}>
+                    <EmptyState glyph={List} title={t('history.empty')} body={t('history.emptyBody')} />
+                </ScrollView>
             ) : (
                 <CardList
                     underSwitcher
@@ -51,5 +54,9 @@ const HistoryView: FC = () => {
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    emptyContent: { flexGrow: 1 },
+});
 
 export default HistoryView;
