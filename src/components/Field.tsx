@@ -1,13 +1,14 @@
-import type { FC } from 'react';
+import { useContext, useRef, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, type View } from 'react-native';
+import { FocusedFieldContext } from '../context/FocusedFieldContext';
 import { textLength } from '../core/records/vocabulary';
 import { fonts, useAppTheme } from '../theme';
 import Box from './Box';
 import Problem from './Problem';
 import Text from './Text';
 
-interface FieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
+interface FieldProps extends Omit<TextInputProps, 'style' | 'maxLength' | 'onFocus' | 'onBlur'> {
     label: string;
     value: string;
     error?: string | null;
@@ -18,6 +19,8 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
 const Field: FC<FieldProps> = ({ label, error, limit, ...input }) => {
     const { t } = useTranslation();
     const { colors, borderRadii, scheme } = useAppTheme();
+    const setFocusedField = useContext(FocusedFieldContext);
+    const containerRef = useRef<View>(null);
     const length = limit === undefined ? 0 : textLength(input.value);
     const problem = limit !== undefined && length > limit ? t('tooLong', { count: length - limit }) : error;
     const look = {
@@ -27,7 +30,7 @@ const Field: FC<FieldProps> = ({ label, error, limit, ...input }) => {
         borderRadius: borderRadii.m,
     };
     return (
-        <Box gap="xs">
+        <Box ref={containerRef} gap="xs">
             <Box flexDirection="row" flexWrap="wrap" justifyContent="space-between" columnGap="s">
                 <Text variant="label">{label}</Text>
                 {limit !== undefined && <Text variant="caption">{`${length}/${limit}`}</Text>}
@@ -37,6 +40,8 @@ const Field: FC<FieldProps> = ({ label, error, limit, ...input }) => {
                 placeholderTextColor={colors.muted}
                 keyboardAppearance={scheme}
                 style={[styles.input, input.multiline && styles.tall, look]}
+                onFocus={() => setFocusedField(containerRef.current)}
+                onBlur={() => setFocusedField(null)}
                 {...input}
             />
             <Problem text={problem} />

@@ -2,10 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useContext, useState, type FC, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, HEADER_HEIGHT } from '../theme';
 import Box from './Box';
+import FormScrollView from './FormScrollView';
 import GlyphButton from './GlyphButton';
 import Text from './Text';
 
@@ -34,8 +35,9 @@ const Page: FC<PageProps> = props => {
     const [contentHeight, setContentHeight] = useState(0);
     const passesUnderFooter = !scrolls || contentHeight > room + 1;
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <Box flex={1} backgroundColor="background" style={insets}>
+        <Box flex={1} backgroundColor="background" style={insets}>
+            {/* Inside the insets, so that the bottom inset is not added to the keyboard's height. */}
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 {title !== undefined && <Header title={title} onBack={onBack} headerAction={headerAction} />}
                 {switcher && (
                     <Box paddingHorizontal="m" paddingVertical="s" style={styles.column}>
@@ -43,16 +45,14 @@ const Page: FC<PageProps> = props => {
                     </Box>
                 )}
                 {scrolls ? (
-                    <ScrollView
+                    <FormScrollView
                         key={contentKey}
-                        keyboardShouldPersistTaps="handled"
                         onLayout={event => setRoom(event.nativeEvent.layout.height)}
-                        onContentSizeChange={(_, height) => setContentHeight(height)}
-                        contentContainerStyle={styles.grow}>
+                        onContentSizeChange={(_, height) => setContentHeight(height)}>
                         <Box flexGrow={1} padding="m" paddingTop={switcher ? 'xs' : 'm'} gap="l" style={styles.column}>
                             {children}
                         </Box>
-                    </ScrollView>
+                    </FormScrollView>
                 ) : (
                     <Box flex={1} style={styles.column}>
                         {children}
@@ -65,8 +65,8 @@ const Page: FC<PageProps> = props => {
                         </Box>
                     </Box>
                 )}
-            </Box>
-        </KeyboardAvoidingView>
+            </KeyboardAvoidingView>
+        </Box>
     );
 };
 
@@ -87,7 +87,6 @@ const Header: FC<Pick<PageProps, 'title' | 'onBack' | 'headerAction'>> = ({ titl
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    grow: { flexGrow: 1 },
     column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
     header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { FC, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../context/ServicesContext';
 import { useAppTheme } from '../theme';
 import Box from './Box';
 import Card from './Card';
+import FormScrollView from './FormScrollView';
 import Text from './Text';
 
 interface PopupProps {
@@ -31,25 +32,25 @@ const Popup: FC<PopupProps> = ({ title, onClose, children }) => {
             aria-label={title}
             onRequestClose={onClose}>
             <Blur scheme={scheme} />
-            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                <Box flex={1} backgroundColor="scrim" style={{ paddingTop: top, paddingBottom: bottom }}>
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centred}>
+            <Box flex={1} backgroundColor="scrim" style={{ paddingTop: top, paddingBottom: bottom }}>
+                <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                    <FormScrollView contentContainerStyle={styles.centred}>
                         <Card backgroundColor="background" borderRadius="l" padding="l" gap="m" style={styles.card}>
                             <Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
                                 {title}
                             </Text>
                             {children}
                         </Card>
-                    </ScrollView>
-                </Box>
-            </KeyboardAvoidingView>
+                    </FormScrollView>
+                </KeyboardAvoidingView>
+            </Box>
         </Modal>
     );
 };
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 16 },
+    centred: { alignItems: 'center', justifyContent: 'center', padding: 16 },
     card: { width: '100%', maxWidth: 400 },
 });
 

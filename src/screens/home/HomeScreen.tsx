@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Grid from '../../components/Grid';
@@ -21,27 +22,32 @@ import SlipSheet from './SlipSheet';
 import StreakCard from './StreakCard';
 import TravelNotice from './TravelNotice';
 
+/** Below this window height the regular layout pushes the totals under the footer. */
+const MIN_REGULAR_HEIGHT = 740;
+
 const HomeScreen: FC = () => {
     const { t } = useTranslation(['home', 'common']);
     const navigation = useNavigation();
     const { now, timeZone, streak, ledger, earlierRuns } = useDayProgress();
     const [loggingSlip, setLoggingSlip] = useState(false);
+    const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 
+    const slipButton = <Button variant="quiet" label={t('slipped')} onPress={() => setLoggingSlip(true)} />;
     const footer = (
         <>
             <PanicPill onPress={() => navigation.navigate('Player', { kind: 'panic', source: 'panic_app' })} />
-            <Button variant="quiet" label={t('slipped')} onPress={() => setLoggingSlip(true)} />
+            {!isCompact && slipButton}
         </>
     );
 
     return (
-        <Page title={t('title')} footer={footer}>
+        <Page title={t('title')} headerAction={isCompact && slipButton} footer={footer}>
             <Box flexGrow={1} gap="s">
                 <SubscriptionNotice />
                 <TravelNotice now={now} />
-                <StreakCard streak={streak} timeZone={timeZone} />
-                <Totals />
+                <StreakCard streak={streak} timeZone={timeZone} isCompact={isCompact} />
                 <ProtectionStrip />
+                <Totals />
                 {earlierRuns.length > 0 && (
                     <Text variant="caption" textAlign="center">
                         {t('stillCounts', {

@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Box from '../../components/Box';
 import Card from '../../components/Card';
 import Glyph from '../../components/Glyph';
@@ -13,18 +14,19 @@ import { formatInstant } from '../../utils/formatTime';
 interface StreakCardProps {
     streak: Streak;
     timeZone: string;
+    isCompact: boolean;
 }
 
-const StreakCard: FC<StreakCardProps> = ({ streak, timeZone }) => {
+const StreakCard: FC<StreakCardProps> = ({ streak, timeZone, isCompact }) => {
     const { t } = useTranslation('home');
     const next = nextMilestone(streak);
     const unit = t('daysClean', { count: streak.days });
     return (
         <Card flexGrow={1} padding="none" borderRadius="l" overflow="hidden">
-            <Box flexGrow={1} padding="s" paddingBottom="m" justifyContent="center">
+            <Box flexGrow={1} padding="s" paddingBottom={isCompact ? 's' : 'm'} justifyContent="center">
                 <Tide level={next?.progress ?? 1} />
                 <Box accessible role="group" aria-label={`${streak.days} ${unit}`} alignItems="center">
-                    <Text variant="display" maxFontSizeMultiplier={1.2}>
+                    <Text variant="display" maxFontSizeMultiplier={1.2} style={isCompact && styles.compactDayCount}>
                         {streak.days.toLocaleString()}
                     </Text>
                     <Text variant="heading">{unit}</Text>
@@ -72,5 +74,9 @@ const NextMilestone: FC<{ streak: Streak; days: number }> = ({ streak, days }) =
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    compactDayCount: { fontSize: 48, lineHeight: 52, letterSpacing: -1 },
+});
 
 export default StreakCard;
