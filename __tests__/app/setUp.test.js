@@ -69,3 +69,22 @@ test('settings change the quit date and appearance, and explain a refused permis
     await phone.tap('Settings');
     await phone.seeChecked('Light');
 });
+
+// react-native-web applies `Appearance.setColorScheme` to the root element. An empty value follows the system.
+const expectNativeColorScheme = ({ page }, expected) =>
+    retryUntilSuccess(async () => expect(await page.$eval('html', root => root.style.colorScheme)).toBe(expected));
+
+test('native controls use the chosen appearance', async () => {
+    const phone = await openPhone({ settings: { appearance: 'dark' } });
+
+    await expectNativeColorScheme(phone, 'dark');
+});
+
+test('Automatic removes the native color scheme override', async () => {
+    const phone = await openPhone({ settings: { appearance: 'dark' } });
+
+    await phone.tap('Settings');
+    await phone.tap('Automatic');
+
+    await expectNativeColorScheme(phone, '');
+});

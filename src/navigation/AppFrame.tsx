@@ -1,6 +1,6 @@
 import { ThemeProvider } from '@shopify/restyle';
-import { useCallback, type FC, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useCallback, useEffect, type FC, type ReactNode } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import Toast from '../components/Toast';
 import { DoubleTapContext, watchForDoubleTaps } from '../context/DoubleTapContext';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
@@ -23,6 +23,8 @@ const AppFrame: FC<AppFrameProps> = ({ children }) => {
     const scheme = appearance === 'system' ? systemScheme : appearance;
     const dismiss = useCallback(() => dispatch(flashDismissed()), [dispatch]);
 
+    // Native dialogs and sheets follow the system's color scheme unless it is overridden.
+    useEffect(() => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance), [appearance]);
     useOnForeground(() => dispatch(cameToForeground()));
     useOnBackground(() => dispatch(wentToBackground()));
 
