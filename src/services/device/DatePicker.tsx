@@ -1,14 +1,16 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import type { FC } from 'react';
+import { useState, type FC } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import type { DatePickerProps } from '../../types/views';
 
 /** iOS draws its own compact control. Android only has a dialog, which the value's text opens. */
 const DatePicker: FC<DatePickerProps> = ({ mode, label, value, text, timeZone, scheme, textStyle, onChange }) => {
+    // Constant across renders: each new maximumDate makes the iOS picker reset its range, even while it is open.
+    const [maximumDate] = useState(() => new Date());
     const picker = {
         mode,
         value: new Date(value),
-        maximumDate: mode === 'date' ? new Date() : undefined,
+        maximumDate: mode === 'date' ? maximumDate : undefined,
         minimumDate: mode === 'date' ? new Date(1971, 0) : undefined,
         timeZoneName: timeZone,
         onValueChange: (_event: unknown, picked: Date) => onChange(picked.getTime()),
