@@ -23,7 +23,7 @@ export const blockList = {
         'unknown-json':
             'That JSON is cut off, has been edited, or isn’t a LeechBlock export. An Ebbline export is imported in Settings.',
         nothing: 'There are no sites in that.',
-        unreadable: 'That file couldn’t be read. Choose a text file.',
+        unreadable: 'That file couldn’t be read. Choose a text file saved as UTF-8.',
     },
     causes: {
         empty: 'Type a site’s address, like example.com',
