@@ -54,6 +54,17 @@ const Sound: FC<SoundProps> = ({ asset, playing }) => {
     return <audio ref={ref} src={String(asset)} loop />;
 };
 
+const WakeLock: FC = () => {
+    useEffect(() => {
+        // `wakeLock` is undefined outside a secure context, and a browser may reject the request to save power.
+        const pendingSentinel = navigator.wakeLock?.request('screen').catch(() => null);
+        return () => {
+            void pendingSentinel?.then(sentinel => sentinel?.release());
+        };
+    }, []);
+    return null;
+};
+
 const fill: CSSProperties = { display: 'block', width: '100%', height: '100%', objectFit: 'cover' };
 
-export const browserMedia: Media = { Picture, Video, Sound };
+export const browserMedia: Media = { Picture, Video, Sound, WakeLock };

@@ -22,4 +22,6 @@ export interface Media {
     Video: ComponentType<VideoProps>;
     /** Loops and draws nothing. A sound that fails leaves the play silent. */
     Sound: ComponentType<SoundProps>;
+    /** Prevents the screen from dimming or locking while mounted. Renders nothing. */
+    WakeLock: ComponentType;
 }

@@ -54,7 +54,7 @@ const Player: FC<PlayerProps> = ({
     onOutcome,
     onDone,
 }) => {
-    const { Sound } = useMedia();
+    const { Sound, WakeLock } = useMedia();
     const { scheme } = useAppTheme();
     const [play, dispatch] = usePlay(plan, tuning);
     const [muted, setMuted] = useState(false);
@@ -146,6 +146,7 @@ const Player: FC<PlayerProps> = ({
             testID={`player-${style}`}>
             {scene.kind === 'item' && status === 'pending' && <Backdrop contentStyle={style} look={look} />}
             <View style={styles.column}>{drawContent()}</View>
+            {live && !ended && <WakeLock />}
         </View>
     );
 };

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useKeepAwake } from 'expo-keep-awake';
 import { memo, type FC } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Media, PictureProps, SoundProps, VideoProps } from '../../types/media';
@@ -16,8 +17,13 @@ const Sound: FC<SoundProps> = props => (
     </View>
 );
 
+const WakeLock: FC = () => {
+    useKeepAwake();
+    return null;
+};
+
 const styles = StyleSheet.create({
     speaker: { position: 'absolute', width: 1, height: 1, pointerEvents: 'none' },
 });
 
-export const phoneMedia: Media = { Picture, Video, Sound: memo(Sound) };
+export const phoneMedia: Media = { Picture, Video, Sound: memo(Sound), WakeLock };
