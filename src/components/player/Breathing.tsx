@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { breathAt } from '../../core/player/breath';
 import Box from '../Box';
 import Text from '../Text';
+import { useIosAnnouncement } from '../useAnnouncement';
 import { useStillness } from './useStillness';
 
 interface BreathingProps {
@@ -14,12 +15,14 @@ interface BreathingProps {
 const Breathing: FC<BreathingProps> = ({ elapsed, secondsLeft }) => {
     const { t } = useTranslation('player', { keyPrefix: 'breathing' });
     const still = useStillness();
+    const phaseLabel = t(breathAt(elapsed).phase);
+    useIosAnnouncement(phaseLabel);
     return (
         <Box alignItems="center" gap="xs">
             <Porthole elapsed={still ? HALF_FULL_AT : elapsed} />
             <Box aria-live="polite">
                 <Text variant="title" textAlign="center">
-                    {t(breathAt(elapsed).phase)}
+                    {phaseLabel}
                 </Text>
             </Box>
             <Text role="timer" color="muted" textAlign="center" style={styles.count}>

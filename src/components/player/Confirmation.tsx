@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Box from '../Box';
 import Button from '../Button';
 import Text from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import ReasonCard, { type OwnWords } from './ReasonCard';
 import Stage from './Stage';
 
@@ -17,6 +18,7 @@ interface ConfirmationProps {
 const Confirmation: FC<ConfirmationProps> = ({ counted, total, reason, onDone }) => {
     const { t } = useTranslation('player', { keyPrefix: 'confirmation' });
     const tally = total ? t('total', { count: total }) : t('counted');
+    useAnnouncement(t('title'));
     return (
         <>
             <Stage>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Box from '../Box';
 import Button from '../Button';
 import Text from '../Text';
+import { useIosAnnouncement } from '../useAnnouncement';
 import ReasonCard, { type OwnWords } from './ReasonCard';
 
 interface EndingProps {
@@ -12,6 +13,7 @@ interface EndingProps {
 
 const Ending: FC<EndingProps> = ({ reason, onOneMoreMinute }) => {
     const { t } = useTranslation('player', { keyPrefix: 'ending' });
+    useIosAnnouncement(t('title'));
     return (
         <Box gap="m">
             <Text role="heading" variant="title" textAlign="center">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Box from '../Box';
 import Button from '../Button';
 import Text from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import Stage from './Stage';
 
 interface UnsavedProps {
@@ -14,6 +15,7 @@ interface UnsavedProps {
 
 const Unsaved: FC<UnsavedProps> = ({ retrying, onRetry, onSkip }) => {
     const { t } = useTranslation('player', { keyPrefix: 'unsaved' });
+    useAnnouncement(t('title'));
     return (
         <>
             <Stage>
