@@ -8,7 +8,7 @@ import { FUNCTIONS_REGION, type CallName } from '../src/core/sync/protocol';
 import { identifyCaller } from './callers';
 import type { Backend, Handler } from './context';
 import { deleteAccount, handleAuthUserDeletion } from './handlers/deletion';
-import { createLinkCode, redeemLinkCode, revokeLink, sendHeartbeat } from './handlers/links';
+import { createLinkCode, listLinks, redeemLinkCode, revokeLink, sendHeartbeat } from './handlers/links';
 import { verifyPurchase } from './handlers/purchases';
 import { exportData, pullChanges, pushChanges } from './handlers/sync';
 import { addressOf, asHttpsError, readRequest } from './requests';
@@ -58,6 +58,7 @@ export const createFunctions = (verifiers: Verifiers, secrets: CallableOptions['
         verifyPurchase: serve('verifyPurchase', owner, verifyPurchase),
         createLinkCode: serve('createLinkCode', owner, createLinkCode),
         redeemLinkCode: serve('redeemLinkCode', anyone, redeemLinkCode, {}),
+        listLinks: serve('listLinks', owner, listLinks, {}),
         revokeLink: serve('revokeLink', ownerOrBrowser, revokeLink, {}),
         sendHeartbeat: serve('sendHeartbeat', ownerOrBrowser, sendHeartbeat),
         eraseDeletedUser: region(FUNCTIONS_REGION)

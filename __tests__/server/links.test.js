@@ -164,7 +164,7 @@ describe('a linked browser', () => {
         expect(await documentsOf(owner)).toEqual(before);
     });
 
-    test('cannot export, delete, buy, make a code or unlink another', async () => {
+    test('cannot export, delete, buy, make a code, or list or unlink other browsers', async () => {
         const { server } = browser;
         const other = await linkedBrowser(owner);
         const calls = [
@@ -172,6 +172,7 @@ describe('a linked browser', () => {
             server.deleteAccount({}),
             server.verifyPurchase(localReceipt(localPurchase(owner.uid, 'expired', Date.now()))),
             server.createLinkCode({}),
+            server.listLinks({}),
             server.revokeLink({ deviceId: other.deviceId }),
         ];
         expect(await Promise.all(calls.map(outcomeOf))).toEqual(calls.map(() => 'not-allowed'));
@@ -222,6 +223,28 @@ describe('a linked browser', () => {
         const again = await callAuth('signInWithCustomToken', { token: browser.customToken });
         expect(await outcomeOf(pullRecords({ server: serverFor(again.idToken) }))).toBe('link-revoked');
         expect(await hasAuthUser(device.id)).toBe(false);
+    });
+
+    test('is listed for an owner without Pro', async () => {
+        await pushRecords(owner, [aDevice()]);
+        const expected = (await devicesOf(owner)).find(({ id }) => id === browser.deviceId);
+        await grantPro(owner, 'expired');
+        expect(await owner.server.listLinks({})).toEqual({ devices: [expected] });
+    });
+
+    test('is not pulled by an owner without Pro', async () => {
+        await grantPro(owner, 'expired');
+        expect(await pullRecords(owner)).toEqual([]);
+    });
+
+    test('is not listed after it is unlinked', async () => {
+        await owner.server.revokeLink({ deviceId: browser.deviceId });
+        expect(await owner.server.listLinks({})).toEqual({ devices: [] });
+    });
+
+    test('is not listed for a stranger', async () => {
+        const stranger = await signedInAccount();
+        expect(await stranger.server.listLinks({})).toEqual({ devices: [] });
     });
 
     test('cannot be unlinked or claimed by a stranger', async () => {

@@ -153,6 +153,7 @@ describe('who may call', () => {
         deleteAccount: {},
         verifyPurchase: { store: 'apple', token: '1' },
         createLinkCode: {},
+        listLinks: {},
         revokeLink: { deviceId: 'link-1' },
         sendHeartbeat: { extensionEnabled: true, coversPrivateWindows: true },
     };

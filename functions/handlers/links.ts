@@ -1,13 +1,15 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { MINUTE } from '../../src/core/days/units';
+import { recordKey } from '../../src/core/records/merge';
+import type { Device } from '../../src/core/records/types';
 import { failedWith, ServerError } from '../../src/core/sync/failures';
 import { LINK_CODE_ALPHABET, LINK_CODE_LENGTH, readLinkCode } from '../../src/core/sync/linkCode';
 import { LINK_PREFIX, SYNC_LIMITS } from '../../src/core/sync/protocol';
 import { changeAccount, openAccount, withLedger } from '../accounts';
 import type { AnonymousContext, Handler } from '../context';
 import { addLink, noteHeartbeat, removeLink, requireRoomForLink } from '../decisions/devices';
-import { digest, LINK_CODES, userDocument, WRONG_CODES } from '../documents';
+import { digest, LINK_CODES, recordFrom, RECORDS, userDocument, WRONG_CODES } from '../documents';
 import { accountWithPro } from './purchases';
 
 const randomLetter = () => LINK_CODE_ALPHABET[randomInt(LINK_CODE_ALPHABET.length)];
@@ -91,6 +93,19 @@ export const redeemLinkCode: Handler<'redeemLinkCode', AnonymousContext> = async
         throw new ServerError('code-invalid');
     }
     return link;
+};
+
+/** Does not require Pro, so the owner can always find a browser in order to unlink it. */
+export const listLinks: Handler<'listLinks'> = async (_request, context) => {
+    const { links } = await openAccount(context);
+    const records = userDocument(context.db, context.caller.userId).collection(RECORDS);
+    const snapshots = await Promise.all(links.map(id => records.doc(recordKey({ type: 'device', id })).get()));
+    const devices = snapshots
+        .flatMap(snapshot => snapshot.data() ?? [])
+        .map(fields => recordFrom(fields).record as Device)
+        // A link can be revoked between the two reads.
+        .filter(device => !device.deleted);
+    return { devices };
 };
 
 /** The owner unlinks any browser, and a browser only itself. */

@@ -47,7 +47,13 @@ test.each(['dark', 'light'])(
         await phone.fill('Email', account.email);
         await audit('merge', 'Add this phone’s records?', 'Continue');
         await audit('discard', 'Discard and sign in', 'Discard this phone’s records');
-        await audit('devices-locked', 'See plans', 'Cancel', 'Add to my account');
+        await audit('devices-locked', 'Unlink Chrome on Windows', 'Cancel', 'Add to my account');
+        await phone.see('See plans');
+        await phone.control('Network: offline');
+        await audit('devices-offline', /^We couldn’t load your linked browsers/, 'Back', 'Linked devices');
+        await phone.control('Network: online');
+        await phone.tap('Try again');
+        await phone.see('Unlink Chrome on Windows');
         await audit('sign-out', 'Export first', 'Back', 'Settings', 'Sign out');
         await audit('paywall', 'Monthly', 'Cancel', 'Pro has ended');
         await audit('paywall-done', 'Pro is on', 'Subscribe');

@@ -2,6 +2,7 @@ import { callAuth } from '../../../dev/emulatorAuth';
 import { retryUntilSuccess } from '../../../scripts/polling';
 import { DAY, MINUTE, SECOND } from '../../../src/core/days/units';
 import {
+    grantPro,
     linkedBrowser,
     proAccount,
     pullRecords,
@@ -30,12 +31,12 @@ const signedInPhone = async (account, contents) => {
     return phone;
 };
 
-/** Gives a reply that the emulators cannot be made to give, until the returned function is called. */
-const refuse = async ({ page }, address, status, error) => {
-    let refusing = true;
-    await page.setRequestInterception(true);
+/** Responds to matching POST requests with an error that the emulators cannot produce. Returns a function that stops it. */
+const stubErrorResponse = async ({ page }, urlPattern, status, error) => {
+    let isActive = true;
+    // Registered first: a background request that is intercepted without a listener never completes.
     page.on('request', request =>
-        refusing && request.method() === 'POST' && address.test(request.url())
+        isActive && request.method() === 'POST' && urlPattern.test(request.url())
             ? request.respond({
                   status,
                   headers: { 'Access-Control-Allow-Origin': '*' },
@@ -43,7 +44,8 @@ const refuse = async ({ page }, address, status, error) => {
               })
             : request.continue(),
     );
-    return () => (refusing = false);
+    await page.setRequestInterception(true);
+    return () => (isActive = false);
 };
 
 const expectCleared = async phone => {
@@ -109,13 +111,13 @@ test('a revoked login keeps its records, which never enter another account', asy
 test('sync carries on after an outage of Firebase Auth at launch, and after a lost login is renewed', async () => {
     const account = await proAccount();
     const phone = await signedInPhone(account);
-    const recover = await refuse(phone, /accounts:lookup/, 503, { message: 'UNAVAILABLE' });
+    const removeStub = await stubErrorResponse(phone, /accounts:lookup/, 503, { message: 'UNAVAILABLE' });
     await phone.restart();
     await pushRecords(account, [anEvent()]);
     await syncNow(phone);
     await seeUrgesResisted(phone, 1);
 
-    recover();
+    removeStub();
     await phone.page.evaluate(() => localStorage.clear());
     await phone.restart();
     await phone.tap('Sign in again');
@@ -132,12 +134,14 @@ describe('deleting the account', () => {
         const other = await signedInPhone(account);
         await seeUrgesResisted(other, 1);
 
-        const relent = await refuse(phone, /deleteAccount/, 400, { details: { reason: 'recent-sign-in-required' } });
+        const removeStub = await stubErrorResponse(phone, /deleteAccount/, 400, {
+            details: { reason: 'recent-sign-in-required' },
+        });
         await phone.tap('Delete account');
         await phone.see(/^A subscription goes on until you cancel it/);
         await phone.tap('Delete everything');
         await phone.tap('Sign in again');
-        relent();
+        removeStub();
         await followLink(phone, account.email);
         await phone.tap('Delete everything');
         await expectCleared(phone);
@@ -148,7 +152,9 @@ describe('deleting the account', () => {
 
     test('clears a phone whose token has since expired', async () => {
         const phone = await signedInPhone(await signedInAccount(), { records: [anEvent()] });
-        await refuse(phone, /googleapis|pullChanges/, 401, { message: 'USER_NOT_FOUND' });
+        // The app is closed first, or a sync in progress could start a sign-out that the restart interrupts.
+        await phone.page.goto(new URL('/blank', phone.page.url()).href);
+        await stubErrorResponse(phone, /googleapis|pullChanges/, 401, { message: 'USER_NOT_FOUND' });
         await phone.restart();
         await expectCleared(phone);
     });
@@ -212,4 +218,18 @@ test('a browser is linked by a code, shows its real state, and can be renamed an
     await phone.pass(3 * DAY);
     await phone.see('Last seen 6 days ago');
     await phone.see(/^Preview phone\nBlocking is off\nThis phone$/);
+});
+
+test('a phone that signs in without Pro can unlink a browser that was linked earlier', async () => {
+    const account = await proAccount();
+    const browser = await linkedBrowser(account, 'Shared laptop');
+    await grantPro(account, 'expired');
+    const phone = await signedInPhone(account);
+    await openDevices(phone);
+
+    await phone.tap('Unlink Shared laptop');
+    await phone.tap('Unlink');
+
+    await retryUntilSuccess(() => expect(pullRecords(browser)).rejects.toMatchObject({ reason: 'link-revoked' }));
+    await phone.see('Link your computer');
 });

@@ -81,6 +81,8 @@ test('without Pro, an export still holds what is only on the server, and says wh
     const slip = aSlip();
     await pushRecords(account, [slip]);
     await grantPro(account, 'expired');
+    // Starts the emulator's worker for this function. Under load a cold start can exceed the app's export timeout.
+    await account.server.exportData({ after: 0 });
     const phone = await openPhone();
     await signIn(phone, account.email);
     const file = JSON.parse((await savedFile(phone, 'Export data')).text);

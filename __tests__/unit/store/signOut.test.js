@@ -1,5 +1,6 @@
 import { DAY } from '../../../src/core/days/units';
 import { ruleChange } from '../../../src/core/protection/changes';
+import { changeDevice } from '../../../src/store/account/devices';
 import { signOut } from '../../../src/store/account/leave';
 import { selectAccount } from '../../../src/store/account/selectors';
 import { countUnsynced } from '../../../src/store/account/sync';
@@ -8,7 +9,7 @@ import { beginPlay } from '../../../src/store/plays';
 import { requestChanges } from '../../../src/store/protection/coolingOff';
 import { memoryServer } from '../../support/memoryServer';
 import { openPhoneStore } from '../../support/phoneStore';
-import { anEvent, EARLIER } from '../../support/records';
+import { aDevice, anEvent, EARLIER } from '../../support/records';
 
 /** Has a secret in each place where the phone keeps something of the account's. */
 const phoneInUse = async () => {
@@ -63,5 +64,11 @@ test('a streak that has never synced counts as unsynced, though nobody chose its
     await phone.signIn();
     expect(await phone.run(countUnsynced)).toBe(0);
     jest.setSystemTime(Date.now() + DAY);
+    expect(await phone.run(countUnsynced)).toBe(1);
+});
+
+test('an unlink that has not reached the server counts as unsynced', async () => {
+    const phone = await openPhoneStore();
+    await phone.run(changeDevice(aDevice({ id: 'link-browser', kind: 'desktop_ext' }), { deleted: true }));
     expect(await phone.run(countUnsynced)).toBe(1);
 });

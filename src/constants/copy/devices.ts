@@ -6,6 +6,10 @@ export const devices = {
         needsPro: 'With Pro, your block list and streak follow you to the browser on your computer.',
         ready: 'Ebbline also blocks in Chrome, Edge, Firefox and Safari on your computer.',
     },
+    remote: {
+        loading: 'Checking for linked browsers',
+        failed: 'We couldn’t load your linked browsers. Check your connection and try again.',
+    },
     thisPhone: 'This phone',
     lastSeen: 'Last seen {{ago}}',
     health: {

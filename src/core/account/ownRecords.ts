@@ -1,6 +1,7 @@
 import { DAY } from '../days/units';
 import { NEVER_EDITED } from '../records/defaults';
 import type { RecordOf, SyncedRecord } from '../records/types';
+import { isLinkRevocation } from '../sync/protocol';
 
 export type Setting = RecordOf<'profile' | 'preferences' | 'reason' | 'style'>;
 
@@ -11,4 +12,4 @@ export const isSetting = (record: SyncedRecord): record is Setting => !('deleted
 export const isOwnWork = (record: SyncedRecord, now: number): boolean =>
     record.type === 'profile'
         ? record.updatedAt !== NEVER_EDITED || now - record.quitStartAt >= DAY
-        : record.type !== 'device';
+        : record.type !== 'device' || isLinkRevocation(record);

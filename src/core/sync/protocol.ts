@@ -118,6 +118,7 @@ export const CALLS = {
         request: z.strictObject({ code: z.string().max(100), label: deviceSchema.shape.label }),
         reply: z.object({ customToken: z.string(), deviceId: idSchema }),
     },
+    listLinks: { request: noArguments, reply: z.object({ devices: z.array(deviceSchema) }) },
     revokeLink: { request: z.strictObject({ deviceId: idSchema }), reply: done },
     sendHeartbeat: { request: heartbeatSchema, reply: done },
 } as const;

@@ -21,9 +21,10 @@ import RenamePopup from './RenamePopup';
 
 interface DeviceCardProps {
     device: Device;
+    canRename?: boolean;
 }
 
-const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
+const DeviceCard: FC<DeviceCardProps> = ({ device, canRename = true }) => {
     const { t } = useTranslation(['common', 'devices']);
     const dispatch = useAppDispatch();
     const now = useNow();
@@ -32,7 +33,7 @@ const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
     const health = deviceHealth(isThisPhone ? { ...device, lastSeenAt: now } : device, usePro(), now);
     const [asking, setAsking] = useState<'rename' | 'part' | null>(null);
     const close = () => setAsking(null);
-    const { id, kind, label: name } = device;
+    const { kind, label: name } = device;
     const parting = kind === 'desktop_ext' ? 'unlink' : 'remove';
     const ink = inks[health];
 
@@ -61,12 +62,14 @@ const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
                         onPress={() => setAsking('part')}
                     />
                 )}
-                <Button
-                    variant="quiet"
-                    label={t('devices:rename.action')}
-                    spokenLabel={t('devices:rename.spoken', { name })}
-                    onPress={() => setAsking('rename')}
-                />
+                {canRename && (
+                    <Button
+                        variant="quiet"
+                        label={t('devices:rename.action')}
+                        spokenLabel={t('devices:rename.spoken', { name })}
+                        onPress={() => setAsking('rename')}
+                    />
+                )}
             </Box>
             {asking === 'rename' && <RenamePopup device={device} onClose={close} />}
             {asking === 'part' && (
@@ -75,7 +78,7 @@ const DeviceCard: FC<DeviceCardProps> = ({ device }) => {
                     body={t(`devices:${parting}.body`, { name })}
                     confirmLabel={t(`devices:${parting}.action`)}
                     variant="danger"
-                    onConfirm={() => dispatch(changeDevice(id, { deleted: true }))}
+                    onConfirm={() => dispatch(changeDevice(device, { deleted: true }))}
                     onClose={close}
                 />
             )}

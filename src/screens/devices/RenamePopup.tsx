@@ -23,7 +23,7 @@ const RenamePopup: FC<RenamePopupProps> = ({ device, onClose }) => {
             confirmLabel={t('common:save')}
             disabled={isBlank || textLength(label) > LIMITS.deviceLabel}
             hasDraft={!isBlank && label !== device.label}
-            onConfirm={() => dispatch(changeDevice(device.id, { label: label.trim() }))}
+            onConfirm={() => dispatch(changeDevice(device, { label: label.trim() }))}
             onClose={onClose}>
             <Field
                 label={t('rename.label')}

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { edited } from '../../core/records/merge';
 import type { Device } from '../../core/records/types';
 import type { AppThunk, RootState } from '../types';
+import { accountServer } from './sync';
 
 const selectPhoneId = (state: RootState) => state.account.phoneId;
 
@@ -22,10 +23,17 @@ export const selectLinkedDevices = createSelector(
             ),
 );
 
+/** Returns the account's linked browsers from the server, sorted by label. Stores nothing and does not require Pro. */
+export const fetchLinkedBrowsers: AppThunk<Promise<Device[]>> = async dispatch => {
+    const { devices } = await dispatch(accountServer).listLinks({});
+    return devices.sort((a, b) => a.label.localeCompare(b.label));
+};
+
 /** Deleting a browser's record unlinks it, which therefore works offline and without Pro. */
 export const changeDevice =
-    (id: string, changes: Partial<Pick<Device, 'label' | 'deleted'>>): AppThunk =>
+    (device: Device, changes: Partial<Pick<Device, 'label' | 'deleted'>>): AppThunk =>
     async (_dispatch, _getState, { records }) => {
-        const device = records.get('device', id);
-        await records.save(device ? [edited<Device>(device, changes, Date.now())] : []);
+        // A device from `fetchLinkedBrowsers` has no local record.
+        const latest = records.get('device', device.id) ?? device;
+        await records.save([edited<Device>(latest, changes, Date.now())]);
     };
