@@ -6,6 +6,7 @@ import type { Services } from '../../src/types/services';
 import { DEMO_SITE_URL } from '../demoSite';
 import AccountControls from './account/AccountControls';
 import { previewAccountServices } from './account/previewAccountServices';
+import { getPreviewLegalUrls } from './account/previewLegalUrls';
 import { Group } from './controls/parts';
 import PhoneControls from './controls/PhoneControls';
 import { previewProtection } from './protection/previewProtection';
@@ -29,6 +30,7 @@ const services: Services = {
     views: { Blur, DatePicker, SiteView },
     media: browserMedia,
     supportAddress: 'support@ebbline.example',
+    legalUrls: getPreviewLegalUrls(),
     ...previewAccountServices(),
 };
 

@@ -27,3 +27,5 @@ export const firebaseSettings: FirebaseSettings | null =
         : null;
 
 export const supportEmail: string | null = file.supportEmail || null;
+
+export const legalUrls = { termsUrl: file.termsUrl || null, privacyPolicyUrl: file.privacyPolicyUrl || null };

@@ -8,7 +8,7 @@ import { links } from './device/links';
 import { notifications } from './device/notifications';
 import SiteView from './device/SiteView';
 import { storage } from './device/storage';
-import { supportEmail } from './firebaseSettings';
+import { legalUrls, supportEmail } from './firebaseSettings';
 import { phoneMedia } from './media/phoneMedia';
 import { nativeProtection } from './protection/nativeProtection';
 
@@ -23,4 +23,5 @@ export const phoneServices: Omit<Services, keyof AccountServices> = {
     views: { Blur, DatePicker, SiteView },
     media: phoneMedia,
     supportAddress: supportEmail,
+    legalUrls,
 };

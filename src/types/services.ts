@@ -16,4 +16,6 @@ export interface Services extends AccountServices {
     views: PlatformViews;
     media: Media;
     supportAddress: string | null;
+    /** A URL is null if the build does not configure it. */
+    legalUrls: { termsUrl: string | null; privacyPolicyUrl: string | null };
 }

@@ -89,3 +89,34 @@ test('a subscription goes through grace to its end, and serves only its own acco
     await phone.tap('Restore purchases');
     await phone.see(/^That subscription belongs to another Ebbline account/);
 });
+
+describe('legal links', () => {
+    const openPaywall = async phone => {
+        await phone.tap('Settings');
+        await phone.tap('Free plan');
+    };
+
+    test.each([
+        ['Terms of use', 'https://ebbline.example/terms'],
+        ['Privacy policy', 'https://ebbline.example/privacy'],
+    ])('"%s" opens its configured URL', async (label, expectedUrl) => {
+        const phone = await openPhone();
+        await openPaywall(phone);
+        await phone.see('Monthly');
+
+        await phone.tap(label);
+
+        await retryUntilSuccess(async () => expect(await phone.knob('lastOpened')).toBe(expectedUrl));
+    });
+
+    test('a build without the URLs links only to the in-app privacy summary', async () => {
+        const phone = await openPhone();
+        await Promise.all([phone.page.waitForNavigation(), phone.control('Backend: none')]);
+        await openPaywall(phone);
+
+        await phone.see('Privacy summary');
+        expect(await phone.shows(/^(Terms of use|Privacy policy)$/)).toBe(false);
+        await phone.tap('Privacy summary');
+        await phone.see('Browsing stays on your device');
+    });
+});

@@ -16,6 +16,12 @@ export const paywall = {
     signInFirst: 'Sign in to subscribe',
     terms: '{{price}}. Renews until you cancel in your app store.',
     restore: 'Restore purchases',
+    legal: {
+        terms: 'Terms of use',
+        privacyPolicy: 'Privacy policy',
+        privacySummary: 'Privacy summary',
+        openFailed: 'No browser opened. You can read it at {{url}}',
+    },
     waiting: 'Waiting for the store',
     confirming: 'Confirming your purchase',
     unavailable: { title: 'Purchases are unavailable', body: 'This build can’t take a subscription.' },

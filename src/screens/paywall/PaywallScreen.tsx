@@ -13,10 +13,12 @@ import GlyphButton from '../../components/GlyphButton';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../context/ServicesContext';
 import { usePro } from '../../hooks/usePro';
 import type { ScreenProps } from '../../navigation/routes';
 import Checkout from './Checkout';
+import LegalLinks from './LegalLinks';
 
 const BENEFITS = [
     { name: 'blocking', glyph: Shield, accent: 'coral' },
@@ -45,7 +47,10 @@ const PaywallScreen: FC<ScreenProps<'Paywall'>> = ({ navigation }) => {
                 ))}
                 <Text variant="caption">{t('free')}</Text>
             </Box>
-            <Offer onDone={navigation.goBack} />
+            <Box>
+                <Offer onDone={navigation.goBack} />
+                <LegalLinks />
+            </Box>
         </Page>
     );
 };
@@ -54,11 +59,12 @@ const Offer: FC<{ onDone: () => void }> = ({ onDone }) => {
     const { t } = useTranslation(['paywall', 'common']);
     const { billing } = useServices();
     const pro = usePro();
+    useAnnouncement(pro && t('active.title'));
     if (billing && !pro) {
         return <Checkout billing={billing} />;
     }
     return (
-        <Box gap="s" aria-live="polite">
+        <Box gap="s">
             {pro ? (
                 <Notice accent="green" glyph={BadgeCheck} title={t('active.title')} text={t('active.body')} />
             ) : (
