@@ -8,6 +8,7 @@ import Notice from '../../components/Notice';
 import Popup from '../../components/Popup';
 import Problem from '../../components/Problem';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { deleteAccount, type DeletionOutcome } from '../../store/account/leave';
 import { useSubscription } from './useSubscription';
@@ -24,6 +25,7 @@ const DeleteAccountPopup: FC<DeleteAccountPopupProps> = ({ onClose }) => {
     const [step, setStep] = useState<'asking' | 'working' | DeletionOutcome>('asking');
     const working = step === 'working';
     const failed = step === 'unreachable' || step === 'failed' || step === 'otherAppleAccount';
+    useAnnouncement(step === 'needsSignIn' && t('deletion.needsSignIn'));
 
     const confirm = async () => {
         setStep('working');
@@ -36,9 +38,7 @@ const DeleteAccountPopup: FC<DeleteAccountPopupProps> = ({ onClose }) => {
 
     return (
         <Popup title={t('deletion.title')} onClose={() => working || onClose()}>
-            <Text color="muted" aria-live="polite">
-                {t(step === 'needsSignIn' ? 'deletion.needsSignIn' : 'deletion.body')}
-            </Text>
+            <Text color="muted">{t(step === 'needsSignIn' ? 'deletion.needsSignIn' : 'deletion.body')}</Text>
             <Notice
                 glyph={CreditCard}
                 text={t('deletion.subscription')}

@@ -9,6 +9,7 @@ import Card from '../../components/Card';
 import Glyph, { type GlyphShape } from '../../components/Glyph';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import Waiting from '../../components/Waiting';
 import { useServices } from '../../context/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -72,9 +73,10 @@ const SignInSteps: FC<SignInStepsProps> = ({ children }) => {
 const StepCard: FC<{ glyph: GlyphShape; title: string; body: string; children: ReactNode }> = props => {
     const { t } = useTranslation('account');
     const save = useSave();
+    useAnnouncement(`${props.title}. ${props.body}`);
     return (
         <Card borderRadius="l" gap="xs" paddingBottom="xs">
-            <Box accessible role="status" aria-live="polite" gap="xs" marginBottom="s">
+            <Box accessible gap="xs" marginBottom="s">
                 <Box flexDirection="row" flexWrap="wrap" alignItems="center" columnGap="s">
                     <Glyph shape={props.glyph} color="blue" />
                     <Text variant="heading">{props.title}</Text>
