@@ -1,6 +1,15 @@
 import { waitUntil } from '../../scripts/polling';
 import { BLOCKED_URL, browserForBlocking, redirectTo } from '../support/blockingSetup';
-import { addressOf, navigate, press, shownIn, untilReplaced, untilShown, untilText } from '../support/extensionPage';
+import {
+    addressOf,
+    navigate,
+    press,
+    shownIn,
+    textOf,
+    untilReplaced,
+    untilShown,
+    untilText,
+} from '../support/extensionPage';
 import { aRule } from '../support/records';
 
 const extension = browserForBlocking({ restartable: true });
@@ -9,9 +18,10 @@ const extension = browserForBlocking({ restartable: true });
 const NOTE_OPACITY = `localStorage.noted = (localStorage.noted ?? '') + getComputedStyle(document.documentElement).opacity`;
 const notedOpacities = page => page.evaluate(`localStorage.noted ?? ''`);
 
-const tabWithPlayer = () =>
+const waitForPlayerTab = (excludedPages = []) =>
     waitUntil(async () => {
-        for (const page of await extension.browser.pages()) {
+        const pages = (await extension.browser.pages()).filter(page => !excludedPages.includes(page));
+        for (const page of pages) {
             if (await page.evaluate(`!!document.querySelector('[data-testid^=player-]')`).catch(() => false)) {
                 return page;
             }
@@ -68,14 +78,22 @@ test('a blocked address that starts the browser, with the site out of reach, is 
     extension.web.routes.set('adult.example/offline', response => response.destroy());
     await extension.restart({ args: ['https://adult.example/offline'] });
 
-    await press(await tabWithPlayer(), "I'm good");
+    await press(await waitForPlayerTab(), "I'm good");
     expect(await extension.untilEvents(1)).toMatchObject([{ triggerDomain: 'adult.example', outcome: 'resisted' }]);
 });
 
 describe('private windows', () => {
     const openPrivately = async url => {
+        const existingPages = await extension.browser.pages();
         await extension.evaluate(`chrome.windows.create({ incognito: true, url: '${url}' }).then(() => {})`);
-        return tabWithPlayer();
+        return waitForPlayerTab(existingPages);
+    };
+
+    const readLocalStorage = () => extension.evaluate('chrome.storage.local.get(null).then(JSON.stringify)');
+
+    const resistUrge = async page => {
+        await press(page, "I'm good");
+        await untilText(page, 'You let it pass.');
     };
 
     beforeAll(() => extension.allowPrivateWindows());
@@ -88,20 +106,37 @@ describe('private windows', () => {
         await press(page, 'Open anyway');
         await untilShown(page, 'Site');
         expect(await addressOf(page)).toBe(BLOCKED_URL);
-        expect(await extension.outcomes()).toEqual(['bypassed']);
+        expect(await extension.events()).toMatchObject([{ outcome: 'bypassed', triggerDomain: null }]);
+    });
+
+    test('write no domain to storage during or after an interruption', async () => {
+        const page = await openPrivately('https://private.xxx/');
+        await extension.untilBegun(1);
+        expect(await readLocalStorage()).not.toContain('private.xxx');
+
+        await resistUrge(page);
+        expect(await readLocalStorage()).not.toContain('private.xxx');
+    });
+
+    test('do not offer "Not an adult site?", which would store the domain', async () => {
+        const page = await openPrivately('https://www.free-porn-videos.example/');
+        expect(await textOf(page)).not.toContain('Not an adult site?');
+        await resistUrge(page);
     });
 
     test("and normal ones lose none of each other's events, with the main background asleep", async () => {
-        const hidden = await openPrivately('https://private.xxx/');
-        const normal = await extension.interrupted('https://normal.xxx/');
+        // Opened first, because Firefox adds a new tab to the focused window even if it is private.
+        const normalPage = await extension.interrupted('https://normal.xxx/');
+        const privatePage = await openPrivately('https://private.xxx/');
         await extension.stopBackground();
 
-        await press(hidden, "I'm good");
-        await untilText(hidden, 'You let it pass.');
-        await press(normal, "I'm good");
-        await untilText(normal, 'You let it pass.');
+        await resistUrge(privatePage);
+        await resistUrge(normalPage);
         await extension.stopBackground();
-        expect((await extension.events()).map(event => event.triggerDomain)).toEqual(['private.xxx', 'normal.xxx']);
+        expect(await extension.events()).toMatchObject([
+            { outcome: 'resisted', triggerDomain: null },
+            { outcome: 'resisted', triggerDomain: 'normal.xxx' },
+        ]);
     });
 
     test('closing the last one during the interruption gives an abandoned event by the next start', async () => {
@@ -109,7 +144,6 @@ describe('private windows', () => {
         await extension.untilBegun(1);
         await page.close();
         await extension.restart();
-        await extension.untilEvents(1);
-        expect(await extension.outcomes()).toEqual(['abandoned']);
+        expect(await extension.untilEvents(1)).toMatchObject([{ outcome: 'abandoned', triggerDomain: null }]);
     });
 });

@@ -19,7 +19,8 @@ const forgetVisit = ({ engine }: Scene, stop: Stop | undefined) =>
     );
 
 /** A reloaded page takes up the play that its tab already has. */
-const startPlay = async ({ tabs, ledger, policy, matcher }: Scene, tabId: number, stop: Stop): Promise<View> => {
+const startPlay = async (scene: Scene, tabId: number, stop: Stop, isPrivate: boolean): Promise<View> => {
+    const { tabs, ledger, policy, matcher } = scene;
     if (tabs.closed.has(tabId)) {
         return OVER;
     }
@@ -28,7 +29,7 @@ const startPlay = async ({ tabs, ledger, policy, matcher }: Scene, tabId: number
     const play = stop.play ?? {
         id: crypto.randomUUID(),
         source: policy.source,
-        triggerDomain: policy.recordSiteNames && verdict ? verdict.domain : null,
+        triggerDomain: policy.recordSiteNames && verdict && !isPrivate ? verdict.domain : null,
         style: chooseStyle(tuning.style, Math.random),
         startedAt: Date.now(),
         deviceId: policy.deviceId,
@@ -40,21 +41,21 @@ const startPlay = async ({ tabs, ledger, policy, matcher }: Scene, tabId: number
         tuning: { ...tuning, style: play.style },
         rotation: await ledger('rotation'),
         reason: policy.reason,
-        guessed: verdict !== null && isGuessFromName(verdict.cause),
+        guessed: verdict !== null && isGuessFromName(verdict.cause) && !isPrivate,
         hasSite: verdict !== null,
     };
 };
 
-export const openPanic = async (scene: Scene, tabId: number): Promise<View> => {
+export const openPanic = async (scene: Scene, tabId: number, isPrivate: boolean): Promise<View> => {
     const earlier = scene.tabs.get(tabId).stop;
     const stop = earlier?.url === null ? earlier : { url: null };
     if (stop !== earlier) {
         void replaceStop(scene, tabId, stop);
     }
-    return stop.outcome ? OVER : startPlay(scene, tabId, stop);
+    return stop.outcome ? OVER : startPlay(scene, tabId, stop, isPrivate);
 };
 
-export const openInterruption = async (scene: Scene, tabId: number): Promise<View> => {
+export const openInterruption = async (scene: Scene, tabId: number, isPrivate: boolean): Promise<View> => {
     const { engine, ledger, tabs, policy, matcher, headings } = scene;
     const { stop, pass } = tabs.get(tabId);
     if (pass?.loaded === false && pass.hops <= MOST_HOPS) {
@@ -75,7 +76,7 @@ export const openInterruption = async (scene: Scene, tabId: number): Promise<Vie
         return { kind: 'continue', url };
     }
     if (policy.pro && cause !== 'test') {
-        return startPlay(scene, tabId, { ...stop, url });
+        return startPlay(scene, tabId, { ...stop, url }, isPrivate);
     }
     await tabs.change(tabId, { stop: { ...stop, url, shown: true } });
     if (!policy.pro) {

@@ -63,7 +63,8 @@ export const startBlocking = (
     void reviewOpenTabs();
 
     switchboard.serve(interruptionChannel, {
-        open: async (slot, tabId) => (slot === 'panic' ? openPanic : openInterruption)(await currentScene(), tabId),
+        open: async (slot, tabId, isPrivate) =>
+            (slot === 'panic' ? openPanic : openInterruption)(await currentScene(), tabId, isPrivate),
         itemShown: itemId => ledger('itemShown', itemId),
         decide: async (outcome, tabId) => decide(await currentScene(), tabId, outcome),
         proceed: async (_, tabId) => proceed(await currentScene(), tabId, beforePass),

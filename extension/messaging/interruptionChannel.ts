@@ -9,7 +9,7 @@ export interface PlayView {
     tuning: Tuning;
     rotation: Rotation;
     reason: Policy['reason'];
-    /** The site was blocked for how its name reads. */
+    /** A name rule blocked the site. Always false in a private window, because a suggestion stores the domain. */
     guessed: boolean;
     /** False for a panic. */
     hasSite: boolean;

@@ -9,6 +9,7 @@ type Handlers<Api extends Messages<Api>> = {
     [Name in keyof Api]: (
         input: Parameters<Api[Name]>[0],
         tabId: number,
+        isPrivate: boolean,
     ) => ReturnType<Api[Name]> | Promise<ReturnType<Api[Name]>>;
 };
 
@@ -24,18 +25,18 @@ export interface Switchboard {
 }
 
 interface Line {
-    handlers: Record<string, (input: unknown, tabId: number) => unknown>;
+    handlers: Record<string, (input: unknown, tabId: number, isPrivate: boolean) => unknown>;
     fromSites?: boolean;
 }
 
 export const createSwitchboard = (isMain: boolean): Switchboard => {
     const lines = new Map<string, Line>();
 
-    const dispatch = async (envelope: Envelope, tabId = NO_TAB): Promise<Reply> => {
+    const dispatch = async (envelope: Envelope, tabId = NO_TAB, isPrivate = false): Promise<Reply> => {
         const handler = lines.get(envelope.channel)?.handlers[envelope.message];
         try {
             if (handler) {
-                return { value: await handler(envelope.input, tabId) };
+                return { value: await handler(envelope.input, tabId, isPrivate) };
             }
             return isMain ? { error: `Nothing serves "${envelope.message}".` } : await relayToMain(envelope);
         } catch (error) {
@@ -48,7 +49,7 @@ export const createSwitchboard = (isMain: boolean): Switchboard => {
             respond({ error: 'Only a top-level page of the extension may ask.' });
             return false;
         }
-        void dispatch(envelope, sender.tab?.id).then(respond);
+        void dispatch(envelope, sender.tab?.id, sender.tab?.incognito).then(respond);
         return true;
     });
     if (isMain) {

@@ -126,7 +126,7 @@ export const companion = {
     },
     privateWindows: {
         title: 'Cover private windows',
-        done: 'Private windows are covered too.',
+        done: 'Private windows are covered too. A pause there counts, without the site’s name.',
         why: 'Only you can turn this on. This tab may close and reopen.',
         open: 'Open extension settings',
         how: {
