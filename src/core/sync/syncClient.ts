@@ -181,7 +181,7 @@ export const openSyncClient = async (options: SyncOptions): Promise<SyncClient> 
 
     return {
         sync: () => (nextRound ??= rounds(runRound)),
-        setEntitlement: entitlement =>
+        saveVerifiedEntitlement: entitlement =>
             write(async () => {
                 isPulledEntitlementStale = true;
                 await saveEntitlement(entitlement);

@@ -34,7 +34,7 @@ export interface SyncClient {
     /** Resolves after a round that began after this call. It never rejects: failures are in the status. */
     sync(): Promise<SyncStatus>;
     /** Saves an entitlement from another server call. A pull in flight cannot overwrite it. Rejects after `stop`. */
-    setEntitlement(entitlement: Entitlement): Promise<void>;
+    saveVerifiedEntitlement(entitlement: Entitlement): Promise<void>;
     /** Whether a round would have anything to push. */
     hasChangesToSend(): boolean;
     /** The same object until something changes. */

@@ -5,7 +5,7 @@ import type { BillingService, StoreEntitlement } from '../../types/billing';
 import type { AppThunk, StoreContext } from '../types';
 import { selectAccount } from './selectors';
 import { storedPurchase } from './state';
-import { accountServer, setEntitlement, syncNow } from './sync';
+import { accountServer, saveVerifiedEntitlement, syncNow } from './sync';
 
 export type PurchaseOutcome =
     | 'active'
@@ -46,7 +46,7 @@ const verifyReceipt =
         await saveReceipt(true);
         try {
             const { entitlement } = await dispatch(accountServer).verifyPurchase(latest.receipt);
-            await writeIfSignedIn(setEntitlement(entitlement));
+            await writeIfSignedIn(saveVerifiedEntitlement(entitlement));
             await saveReceipt(false);
             void dispatch(syncNow);
             return hasPro(entitlement, Date.now()) ? 'active' : 'ended';

@@ -74,11 +74,11 @@ export const syncNow = withScheduler(scheduler => scheduler.syncNow());
 export const setInUse = (inUse: boolean) => withScheduler(scheduler => scheduler.setInUse(inUse));
 
 /** Writes through the sync client, which orders the write against pulls and rejects it once a sign-out has started. */
-export const setEntitlement =
+export const saveVerifiedEntitlement =
     (entitlement: Entitlement): AppThunk =>
     async dispatch => {
         const sync = await dispatch(ensureRunning);
-        await sync?.client.setEntitlement(entitlement);
+        await sync?.client.saveVerifiedEntitlement(entitlement);
     };
 
 /** Stops sync until it is released, and clears the records, the cursor and whose they were. */
