@@ -70,6 +70,20 @@ module.exports = [
             ],
         },
     },
+    {
+        files: ['src/components/player/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    paths: ['@shopify/restyle', '../../theme', '../Box', '../Button', '../Text'].map(name => ({
+                        name,
+                        message: "Initializing Restyle delays the player's first render. Use theme/tokens.",
+                    })),
+                },
+            ],
+        },
+    },
     { files: ['__tests__/**'], languageOptions: { globals: { ...globals.browser, ...globals.node, chrome: false } } },
     { files: ['scripts/**', '__tests__/**'], rules: { 'no-console': 'off', 'no-bitwise': 'off' } },
 ];

@@ -14,6 +14,7 @@ export const isPage = (url: string, page: PageName): boolean => isOwnUrl(url, pa
 
 export const FILES = {
     background: 'background.js',
+    messageModule: 'pages/message.js',
     guard: 'guard.js',
     listIndex: 'list/index.bin',
     listRules: 'list/rules.json',

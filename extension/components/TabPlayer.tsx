@@ -1,12 +1,13 @@
 import { useState, type FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { CATALOGUE } from '../../src/assets/content/catalogue';
-import Box from '../../src/components/Box';
 import Player from '../../src/components/player/Player';
-import SuggestButton from '../../src/components/SuggestButton';
+import SuggestButton from '../../src/components/player/SuggestButton';
 import { MediaContext } from '../../src/context/MediaContext';
 import { planPlay } from '../../src/core/player/plan';
 import type { Outcome } from '../../src/core/records/vocabulary';
+import { useSystemScheme } from '../hooks/useSystemScheme';
 import { browserMedia } from '../media/browserMedia';
 import { interruptionChannel, type PlayView } from '../messaging/interruptionChannel';
 
@@ -22,13 +23,15 @@ const suggest = () => interruptionChannel.ask('suggest');
 
 const TabPlayer: FC<TabPlayerProps> = ({ view: { tuning, rotation, reason, guessed }, onDone }) => {
     const { t } = useTranslation('interruption');
+    const scheme = useSystemScheme();
     const [plan] = useState(() => planPlay(tuning, CATALOGUE, rotation, Math.random));
     return (
         <MediaContext value={browserMedia}>
-            <Box role="main" flex={1}>
+            <View role="main" style={styles.page}>
                 <Player
                     plan={plan}
                     tuning={tuning}
+                    scheme={scheme}
                     reason={reason ?? undefined}
                     counted
                     extraAction={
@@ -38,9 +41,13 @@ const TabPlayer: FC<TabPlayerProps> = ({ view: { tuning, rotation, reason, guess
                     onOutcome={outcome => interruptionChannel.ask('decide', outcome)}
                     onDone={onDone}
                 />
-            </Box>
+            </View>
         </MediaContext>
     );
 };
+
+const styles = StyleSheet.create({
+    page: { flex: 1 },
+});
 
 export default TabPlayer;

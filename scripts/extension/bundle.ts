@@ -34,6 +34,8 @@ const buildPageScripts = async (entries: string[], format: 'es' | 'iife'): Promi
             modulePreload: false,
             rolldownOptions: {
                 input: entries.map(entry => fromRoot(`extension/pages/${entry}.tsx`)),
+                // Vite drops an entry's exports by default. The interruption page imports `mountMessage`.
+                preserveEntrySignatures: 'exports-only',
                 // Only Vite's preload helper reads it, and preloading is off.
                 transform: { define: { 'import.meta': '{}' } },
                 output: {
@@ -57,7 +59,7 @@ export const bundlePages = async (): Promise<Files> => ({
     [pageFile('interruption')]: playerPageHtml(),
     [pageFile('panic')]: playerPageHtml(),
 
-    ...(await buildPageScripts(['firstRun', 'popup'], 'es')),
+    ...(await buildPageScripts(['firstRun', 'popup', 'message'], 'es')),
     [pageFile('firstRun')]: modulePageHtml('firstRun'),
     [pageFile('popup')]: modulePageHtml('popup'),
 

@@ -1,12 +1,11 @@
 import type { FC } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useAppTheme, type Hue } from '../theme';
+import { useAppTheme } from '../theme';
 import Box from './Box';
+import { BUTTON_COLORS, type ButtonVariant } from './buttonColors';
 import Glyph, { type GlyphShape } from './Glyph';
 import Tappable from './Tappable';
 import Text from './Text';
-
-export type ButtonVariant = 'primary' | 'positive' | 'danger' | 'outline' | 'quiet';
 
 interface ButtonProps {
     label: string;
@@ -21,7 +20,7 @@ interface ButtonProps {
 
 const Button: FC<ButtonProps> = ({ label, onPress, variant = 'primary', glyph, disabled, busy, spokenLabel }) => {
     const { colors } = useAppTheme();
-    const { fill, ink, edge = fill } = looks[variant];
+    const { background, text, border } = BUTTON_COLORS[variant];
     return (
         <Tappable onPress={onPress} disabled={disabled || busy} aria-busy={busy} aria-label={spokenLabel}>
             <Box
@@ -30,27 +29,19 @@ const Button: FC<ButtonProps> = ({ label, onPress, variant = 'primary', glyph, d
                 paddingHorizontal="m"
                 paddingVertical="s"
                 borderRadius="m"
-                borderColor={edge}
-                backgroundColor={fill}>
-                {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-                {glyph && !busy && <Glyph shape={glyph} color={ink} size={18} />}
+                borderColor={border}
+                backgroundColor={background}>
+                {busy && <ActivityIndicator aria-hidden color={colors[text]} />}
+                {glyph && !busy && <Glyph shape={glyph} color={text} size={18} />}
                 {/* Yoga does not shrink a Text that has reached its maxWidth. */}
                 <Box flexShrink={1}>
-                    <Text variant="strong" color={ink} textAlign="center">
+                    <Text variant="strong" color={text} textAlign="center">
                         {label}
                     </Text>
                 </Box>
             </Box>
         </Tappable>
     );
-};
-
-const looks: Record<ButtonVariant, { fill: Hue; ink: Hue; edge?: Hue }> = {
-    primary: { fill: 'blue', ink: 'onAccent' },
-    positive: { fill: 'green', ink: 'onAccent' },
-    danger: { fill: 'coral', ink: 'onAccent' },
-    outline: { fill: 'transparent', ink: 'text', edge: 'outline' },
-    quiet: { fill: 'transparent', ink: 'blue' },
 };
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import { useState, type FC, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Box from './Box';
-import Button, { type ButtonVariant } from './Button';
+import Button from './Button';
+import type { ButtonVariant } from './buttonColors';
 import DiscardChoices from './DiscardChoices';
 import Popup from './Popup';
 import Problem from './Problem';

@@ -1,7 +1,7 @@
 import { useContext, type FC } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { DoubleTapContext } from '../context/DoubleTapContext';
-import { TOUCH_TARGET } from '../theme';
+import { TOUCH_TARGET } from '../theme/tokens';
 
 interface TappableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;

@@ -1,7 +1,7 @@
 import { memo, type FC } from 'react';
 import { StyleSheet, View, useWindowDimensions, type ViewStyle } from 'react-native';
 import type { ContentStyle } from '../../core/records/vocabulary';
-import { CONTENT_WIDTH } from '../../theme';
+import { CONTENT_WIDTH } from '../../theme/tokens';
 import type { Look } from './looks';
 
 interface BackdropProps {

@@ -1,10 +1,11 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { breathAt } from '../../core/player/breath';
-import Box from '../Box';
-import Text from '../Text';
+import { borderRadii, spacing } from '../../theme/tokens';
 import { useIosAnnouncement } from '../useAnnouncement';
+import { usePalette } from './PaletteContext';
+import PlayerText from './PlayerText';
 import { useStillness } from './useStillness';
 
 interface BreathingProps {
@@ -18,17 +19,17 @@ const Breathing: FC<BreathingProps> = ({ elapsed, secondsLeft }) => {
     const phaseLabel = t(breathAt(elapsed).phase);
     useIosAnnouncement(phaseLabel);
     return (
-        <Box alignItems="center" gap="xs">
-            <Porthole elapsed={still ? HALF_FULL_AT : elapsed} />
-            <Box aria-live="polite">
-                <Text variant="title" textAlign="center">
+        <View style={styles.container}>
+            <BreathingCircle elapsed={still ? HALF_FULL_AT : elapsed} />
+            <View aria-live="polite">
+                <PlayerText variant="title" textAlign="center">
                     {phaseLabel}
-                </Text>
-            </Box>
-            <Text role="timer" color="muted" textAlign="center" style={styles.count}>
+                </PlayerText>
+            </View>
+            <PlayerText role="timer" color="muted" textAlign="center" style={styles.count}>
                 {t('left', { count: secondsLeft })}
-            </Text>
-        </Box>
+            </PlayerText>
+        </View>
     );
 };
 
@@ -40,37 +41,40 @@ const WAVES = [
     { opacity: 0.7, depth: 0.1, swayMs: -2900 },
 ];
 
-/** Water in a porthole, which rises with the breath and sways a little. */
-const Porthole: FC<Pick<BreathingProps, 'elapsed'>> = ({ elapsed }) => {
+/** A circle whose fill level and tilt are functions of `elapsed`. */
+const BreathingCircle: FC<Pick<BreathingProps, 'elapsed'>> = ({ elapsed }) => {
+    const palette = usePalette();
     const size = Math.min(240, useWindowDimensions().height * 0.3);
     const level = 0.3 + 0.55 * breathAt(elapsed).fullness;
     return (
-        <Box
-            width={size}
-            height={size}
-            marginBottom="l"
-            borderRadius="pill"
-            borderColor="blue"
-            backgroundColor="blueWash"
-            style={styles.porthole}>
+        <View
+            style={[
+                styles.circle,
+                { width: size, height: size, borderColor: palette.blue, backgroundColor: palette.blueWash },
+            ]}>
             {WAVES.map(({ opacity, depth, swayMs }) => (
-                <Box
+                <View
                     key={depth}
-                    height={size * (level - depth)}
-                    opacity={opacity}
-                    backgroundColor="blue"
                     style={[
                         styles.wave,
+                        { height: size * (level - depth), opacity, backgroundColor: palette.blue },
                         { transform: [{ rotate: `${(6 * Math.sin(elapsed / swayMs)).toFixed(2)}deg` }] },
                     ]}
                 />
             ))}
-        </Box>
+        </View>
     );
 };
 
 const styles = StyleSheet.create({
-    porthole: { alignItems: 'center', borderWidth: 2, overflow: 'hidden' },
+    container: { alignItems: 'center', gap: spacing.xs },
+    circle: {
+        marginBottom: spacing.l,
+        borderRadius: borderRadii.pill,
+        alignItems: 'center',
+        borderWidth: 2,
+        overflow: 'hidden',
+    },
     wave: { position: 'absolute', bottom: -2, width: '120%' },
     count: { fontVariant: ['tabular-nums'] },
 });

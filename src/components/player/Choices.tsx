@@ -1,11 +1,10 @@
 import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Outcome } from '../../core/records/vocabulary';
-import { useAppTheme } from '../../theme';
-import Box from '../Box';
-import Tappable from '../Tappable';
-import Text from '../Text';
+import { spacing } from '../../theme/tokens';
+import PlayerButton from './PlayerButton';
+import PlayerText from './PlayerText';
 
 interface ChoicesProps {
     secondsLocked: number;
@@ -18,42 +17,38 @@ interface ChoicesProps {
 
 const Choices: FC<ChoicesProps> = ({ secondsLocked, wholeScreen, decided, extraAction, onChoose }) => {
     const { t } = useTranslation('player');
-    const { colors, borderRadii } = useAppTheme();
     const disabled = secondsLocked > 0 || decided;
-    const shape = [styles.button, { borderRadius: borderRadii.m }];
     return (
-        <Box flexGrow={wholeScreen ? 1 : 0} gap="s" paddingHorizontal="m" paddingTop="xs" paddingBottom="m">
+        <View style={[styles.container, wholeScreen && styles.expanded]}>
             {!wholeScreen && (
-                <Text role="timer" variant="caption" textAlign="center" style={styles.countdown}>
+                <PlayerText role="timer" variant="caption" textAlign="center" style={styles.countdown}>
                     {secondsLocked > 0 ? t('locked', { count: secondsLocked }) : t('unlocked')}
-                </Text>
+                </PlayerText>
             )}
-            <Tappable
+            <PlayerButton
+                label={t('resist')}
+                variant="positive"
+                textVariant={wholeScreen ? 'title' : 'heading'}
                 disabled={disabled}
+                style={styles.resistButton}
                 onPress={() => onChoose('resisted')}
-                style={[shape, styles.resist, { backgroundColor: colors.green }]}>
-                <Text variant={wholeScreen ? 'title' : 'heading'} color="onAccent" textAlign="center">
-                    {t('resist')}
-                </Text>
-            </Tappable>
-            <Tappable
+            />
+            <PlayerButton
+                label={t('bypass')}
+                variant="outline"
                 disabled={disabled}
                 onPress={() => onChoose('bypassed')}
-                style={[shape, styles.bypass, { borderColor: colors.outline }]}>
-                <Text variant="strong" textAlign="center">
-                    {t('bypass')}
-                </Text>
-            </Tappable>
+            />
             {extraAction}
-        </Box>
+        </View>
     );
 };
 
 const styles = StyleSheet.create({
+    container: { gap: spacing.s, paddingHorizontal: spacing.m, paddingTop: spacing.xs, paddingBottom: spacing.m },
+    expanded: { flexGrow: 1 },
     countdown: { fontVariant: ['tabular-nums'] },
-    button: { paddingHorizontal: 16, paddingVertical: 4 },
-    resist: { minHeight: 56, flexGrow: 1 },
-    bypass: { minHeight: 48, borderWidth: 1 },
+    resistButton: { minHeight: 56, flexGrow: 1 },
 });
 
 export default Choices;

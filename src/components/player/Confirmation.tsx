@@ -1,10 +1,11 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Box from '../Box';
-import Button from '../Button';
-import Text from '../Text';
+import { StyleSheet, View } from 'react-native';
+import { borderRadii, spacing } from '../../theme/tokens';
 import { useAnnouncement } from '../useAnnouncement';
+import { usePalette } from './PaletteContext';
+import PlayerButton from './PlayerButton';
+import PlayerText from './PlayerText';
 import ReasonCard, { type OwnWords } from './ReasonCard';
 import Stage from './Stage';
 
@@ -17,39 +18,44 @@ interface ConfirmationProps {
 
 const Confirmation: FC<ConfirmationProps> = ({ counted, total, reason, onDone }) => {
     const { t } = useTranslation('player', { keyPrefix: 'confirmation' });
+    const palette = usePalette();
     const tally = total ? t('total', { count: total }) : t('counted');
     useAnnouncement(t('title'));
     return (
         <>
             <Stage>
-                <Box role="alert" alignItems="center" gap="s" marginVertical="xl">
-                    <Box
-                        style={styles.seal}
-                        borderRadius="pill"
-                        borderColor="green"
-                        backgroundColor="greenWash"
-                        marginBottom="s">
-                        <Box style={styles.tick} borderColor="green" />
-                    </Box>
-                    <Text role="heading" variant="title" textAlign="center">
+                <View role="alert" style={styles.message}>
+                    <View style={[styles.badge, { borderColor: palette.green, backgroundColor: palette.greenWash }]}>
+                        <View style={[styles.checkmark, { borderColor: palette.green }]} />
+                    </View>
+                    <PlayerText role="heading" variant="title" textAlign="center">
                         {t('title')}
-                    </Text>
-                    <Text variant="lead" color="muted" textAlign="center">
+                    </PlayerText>
+                    <PlayerText variant="lead" color="muted" textAlign="center">
                         {counted ? tally : t('notCounted')}
-                    </Text>
-                </Box>
+                    </PlayerText>
+                </View>
                 <ReasonCard reason={reason} />
             </Stage>
-            <Box padding="m">
-                <Button variant="positive" label={t('done')} onPress={onDone} />
-            </Box>
+            <View style={styles.actions}>
+                <PlayerButton variant="positive" label={t('done')} onPress={onDone} />
+            </View>
         </>
     );
 };
 
 const styles = StyleSheet.create({
-    seal: { width: 88, height: 88, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
-    tick: {
+    message: { alignItems: 'center', gap: spacing.s, marginVertical: spacing.xl },
+    actions: { padding: spacing.m },
+    badge: {
+        width: 88,
+        height: 88,
+        borderRadius: borderRadii.pill,
+        borderWidth: 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
+    checkmark: {
         width: 34,
         height: 18,
         marginTop: -7,

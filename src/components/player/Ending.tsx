@@ -1,9 +1,10 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import Box from '../Box';
-import Button from '../Button';
-import Text from '../Text';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { useIosAnnouncement } from '../useAnnouncement';
+import PlayerButton from './PlayerButton';
+import PlayerText from './PlayerText';
 import ReasonCard, { type OwnWords } from './ReasonCard';
 
 interface EndingProps {
@@ -15,14 +16,18 @@ const Ending: FC<EndingProps> = ({ reason, onOneMoreMinute }) => {
     const { t } = useTranslation('player', { keyPrefix: 'ending' });
     useIosAnnouncement(t('title'));
     return (
-        <Box gap="m">
-            <Text role="heading" variant="title" textAlign="center">
+        <View style={styles.container}>
+            <PlayerText role="heading" variant="title" textAlign="center">
                 {t('title')}
-            </Text>
+            </PlayerText>
             <ReasonCard reason={reason} />
-            <Button variant="quiet" label={t('oneMoreMinute')} onPress={onOneMoreMinute} />
-        </Box>
+            <PlayerButton variant="quiet" label={t('oneMoreMinute')} onPress={onOneMoreMinute} />
+        </View>
     );
 };
+
+const styles = StyleSheet.create({
+    container: { gap: spacing.m },
+});
 
 export default Ending;

@@ -1,11 +1,10 @@
 import type { FC } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useMedia } from '../../context/MediaContext';
 import type { MediaItem } from '../../core/player/content';
-import { CONTENT_WIDTH } from '../../theme';
-import Box from '../Box';
-import Text from '../Text';
+import { borderRadii, CONTENT_WIDTH, spacing } from '../../theme/tokens';
 import type { Look } from './looks';
+import PlayerText from './PlayerText';
 import { useStillness } from './useStillness';
 
 interface MediaCardProps {
@@ -32,22 +31,23 @@ const MediaCard: FC<MediaCardProps> = ({ item, look, live, takenHeight, onError 
         Math.max(SMALLEST_SIDE, height - takenHeight - CONTROLS_HEIGHT),
     );
     return (
-        <Box accessible role="img" aria-label={item.body} alignItems="center" gap="m">
-            <Box borderRadius="l" style={[styles.frame, { width: side, height: side, backgroundColor: look.ornament }]}>
+        <View accessible role="img" aria-label={item.body} style={styles.container}>
+            <View style={[styles.frame, { width: side, height: side, backgroundColor: look.ornament }]}>
                 {item.type === 'image' ? (
                     <Picture asset={item.mediaAsset} onError={onError} />
                 ) : (
                     <Video asset={item.mediaAsset} playing={live && !still} onError={onError} />
                 )}
-            </Box>
+            </View>
             {/* Words inside a picture cannot follow the system's text size. */}
-            {fontScale >= LARGE_TEXT && <Text>{item.body}</Text>}
-        </Box>
+            {fontScale >= LARGE_TEXT && <PlayerText>{item.body}</PlayerText>}
+        </View>
     );
 };
 
 const styles = StyleSheet.create({
-    frame: { overflow: 'hidden', pointerEvents: 'none' },
+    container: { alignItems: 'center', gap: spacing.m },
+    frame: { borderRadius: borderRadii.l, overflow: 'hidden', pointerEvents: 'none' },
 });
 
 export default MediaCard;

@@ -6,13 +6,14 @@ import type { PlayPlan } from '../../core/player/plan';
 import type { Tuning } from '../../core/records/types';
 import type { Outcome } from '../../core/records/vocabulary';
 import { useMedia } from '../../context/MediaContext';
-import { CONTENT_WIDTH, TOUCH_TARGET, useAppTheme } from '../../theme';
+import { CONTENT_WIDTH, palettes, TOUCH_TARGET, type Scheme } from '../../theme/tokens';
 import Backdrop from './Backdrop';
 import Breathing from './Breathing';
 import Choices from './Choices';
 import Confirmation from './Confirmation';
 import Ending from './Ending';
 import ItemView from './ItemView';
+import { PaletteContext } from './PaletteContext';
 import PlayerBar from './PlayerBar';
 import type { OwnWords } from './ReasonCard';
 import Stage from './Stage';
@@ -25,6 +26,7 @@ interface PlayerProps {
     /** The plan and the timings are read once. A new play needs a new `key`. */
     plan: PlayPlan;
     tuning: Tuning;
+    scheme: Scheme;
     reason?: OwnWords;
     preview?: boolean;
     /** Whether "I'm good" adds to the user's stats, which the confirmation says. */
@@ -44,6 +46,7 @@ interface PlayerProps {
 const Player: FC<PlayerProps> = ({
     plan,
     tuning,
+    scheme,
     reason,
     preview = false,
     counted,
@@ -55,7 +58,6 @@ const Player: FC<PlayerProps> = ({
     onDone,
 }) => {
     const { Sound, WakeLock } = useMedia();
-    const { scheme } = useAppTheme();
     const [play, dispatch] = usePlay(plan, tuning);
     const [muted, setMuted] = useState(false);
     const { outcome } = play;
@@ -145,7 +147,9 @@ const Player: FC<PlayerProps> = ({
             ]}
             testID={`player-${style}`}>
             {scene.kind === 'item' && status === 'pending' && <Backdrop contentStyle={style} look={look} />}
-            <View style={styles.column}>{drawContent()}</View>
+            <PaletteContext value={palettes[scheme]}>
+                <View style={styles.column}>{drawContent()}</View>
+            </PaletteContext>
             {live && !ended && <WakeLock />}
         </View>
     );

@@ -1,9 +1,10 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Box from '../Box';
+import { borderRadii, spacing } from '../../theme/tokens';
 import Tappable from '../Tappable';
-import Text from '../Text';
+import { usePalette } from './PaletteContext';
+import PlayerText from './PlayerText';
 
 interface ProgressProps {
     accent: string;
@@ -21,36 +22,32 @@ interface PlayerBarProps extends ProgressProps {
 
 const PlayerBar: FC<PlayerBarProps> = ({ preview, muted, onToggleSound, onClose, ...progress }) => {
     const { t } = useTranslation('player');
+    const palette = usePalette();
     return (
-        <Box paddingHorizontal="m" paddingTop="m" gap="xs">
+        <View style={styles.container}>
             <Progress {...progress} />
-            <Box flexDirection="row" alignItems="center" justifyContent="flex-end" gap="xs">
+            <View style={styles.controls}>
                 {preview && (
-                    <Box
-                        style={styles.tag}
-                        borderColor="outline"
-                        borderRadius="s"
-                        paddingHorizontal="s"
-                        paddingVertical="xs">
-                        <Text variant="label" color="text" numberOfLines={1}>
+                    <View style={[styles.tag, { borderColor: palette.outline }]}>
+                        <PlayerText variant="label" color="text" numberOfLines={1}>
                             {t('preview')}
-                        </Text>
-                    </Box>
+                        </PlayerText>
+                    </View>
                 )}
                 {onToggleSound && (
                     <Tappable onPress={onToggleSound}>
-                        <Text variant="label" color="text" textAlign="center">
+                        <PlayerText variant="label" color="text" textAlign="center">
                             {t(muted ? 'unmute' : 'mute')}
-                        </Text>
+                        </PlayerText>
                     </Tappable>
                 )}
                 <Tappable aria-label={t('close')} onPress={onClose} style={styles.close}>
                     {/* Two bars, not a Glyph, which would add the SVG library to the extension's page. */}
-                    <Box backgroundColor="text" style={[styles.stroke, styles.falling]} />
-                    <Box backgroundColor="text" style={[styles.stroke, styles.rising]} />
+                    <View style={[styles.stroke, styles.falling, { backgroundColor: palette.text }]} />
+                    <View style={[styles.stroke, styles.rising, { backgroundColor: palette.text }]} />
                 </Tappable>
-            </Box>
-        </Box>
+            </View>
+        </View>
     );
 };
 
@@ -77,10 +74,19 @@ const Progress: FC<ProgressProps> = ({ accent, steps, progress }) => {
 };
 
 const styles = StyleSheet.create({
+    container: { gap: spacing.xs, paddingHorizontal: spacing.m, paddingTop: spacing.m },
+    controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
     steps: { flexDirection: 'row', gap: 4 },
     step: { flex: 1, flexDirection: 'row', height: 3, borderRadius: 2, overflow: 'hidden' },
     track: { opacity: 0.25 },
-    tag: { borderWidth: 1, marginRight: 'auto', flexShrink: 1 },
+    tag: {
+        paddingHorizontal: spacing.s,
+        paddingVertical: spacing.xs,
+        borderRadius: borderRadii.s,
+        borderWidth: 1,
+        marginRight: 'auto',
+        flexShrink: 1,
+    },
     close: { alignItems: 'center', marginRight: -10 },
     stroke: { position: 'absolute', width: 20, height: 2, borderRadius: 1 },
     falling: { transform: [{ rotate: '45deg' }] },

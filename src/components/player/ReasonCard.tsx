@@ -1,8 +1,10 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Reason } from '../../core/records/types';
-import Box from '../Box';
-import Text from '../Text';
+import { borderRadii, spacing } from '../../theme/tokens';
+import { usePalette } from './PaletteContext';
+import PlayerText from './PlayerText';
 
 export type OwnWords = Pick<Reason, 'text' | 'nextAction'>;
 
@@ -13,6 +15,7 @@ interface ReasonCardProps {
 /** The user's own line and next action. Draws nothing when they have written neither. */
 const ReasonCard: FC<ReasonCardProps> = ({ reason }) => {
     const { t } = useTranslation('player');
+    const palette = usePalette();
     const parts = [
         { label: t('ending.reason'), words: reason?.text.trim() },
         { label: t('ending.nextAction'), words: reason?.nextAction.trim() },
@@ -21,15 +24,20 @@ const ReasonCard: FC<ReasonCardProps> = ({ reason }) => {
         return null;
     }
     return (
-        <Box gap="m" padding="m" borderRadius="l" borderWidth={1} borderColor="border" backgroundColor="card">
+        <View style={[styles.card, { borderColor: palette.border, backgroundColor: palette.card }]}>
             {parts.map(({ label, words }) => (
-                <Box key={label} gap="xs">
-                    <Text variant="label">{label}</Text>
-                    <Text variant="lead">{words}</Text>
-                </Box>
+                <View key={label} style={styles.section}>
+                    <PlayerText variant="label">{label}</PlayerText>
+                    <PlayerText variant="lead">{words}</PlayerText>
+                </View>
             ))}
-        </Box>
+        </View>
     );
 };
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.m, padding: spacing.m, borderRadius: borderRadii.l, borderWidth: 1 },
+    section: { gap: spacing.xs },
+});
 
 export default ReasonCard;

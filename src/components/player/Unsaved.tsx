@@ -1,9 +1,10 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import Box from '../Box';
-import Button from '../Button';
-import Text from '../Text';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { useAnnouncement } from '../useAnnouncement';
+import PlayerButton from './PlayerButton';
+import PlayerText from './PlayerText';
 import Stage from './Stage';
 
 interface UnsavedProps {
@@ -19,21 +20,26 @@ const Unsaved: FC<UnsavedProps> = ({ retrying, onRetry, onSkip }) => {
     return (
         <>
             <Stage>
-                <Box role="alert" gap="s">
-                    <Text role="heading" variant="title" textAlign="center">
+                <View role="alert" style={styles.message}>
+                    <PlayerText role="heading" variant="title" textAlign="center">
                         {t('title')}
-                    </Text>
-                    <Text variant="lead" color="muted" textAlign="center">
+                    </PlayerText>
+                    <PlayerText variant="lead" color="muted" textAlign="center">
                         {t('body')}
-                    </Text>
-                </Box>
+                    </PlayerText>
+                </View>
             </Stage>
-            <Box padding="m" gap="s">
-                <Button label={t('retry')} busy={retrying} onPress={onRetry} />
-                <Button variant="outline" label={t('skip')} disabled={retrying} onPress={onSkip} />
-            </Box>
+            <View style={styles.actions}>
+                <PlayerButton variant="primary" label={t('retry')} disabled={retrying} onPress={onRetry} />
+                <PlayerButton variant="outline" label={t('skip')} disabled={retrying} onPress={onSkip} />
+            </View>
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    message: { gap: spacing.s },
+    actions: { gap: spacing.s, padding: spacing.m },
+});
 
 export default Unsaved;

@@ -1,5 +1,5 @@
 import type { ContentStyle } from '../../core/records/vocabulary';
-import type { Scheme } from '../../theme';
+import type { Scheme } from '../../theme/tokens';
 
 export interface Look {
     /** Behind the whole player. The theme's text colours keep their contrast on it. */

@@ -9,12 +9,14 @@ import { useSave } from '../../hooks/useSave';
 import type { ScreenProps } from '../../navigation/routes';
 import { beginPlay, endPlay, noteItemShown } from '../../store/plays';
 import { selectReason, selectUrgesResisted } from '../../store/selectors';
+import { useAppTheme } from '../../theme';
 import NotAdultSiteAction from '../protection/NotAdultSiteAction';
 import { preparePlay } from './preparePlay';
 import { useReturnTo } from './useReturnTo';
 
 const PlayerScreen: FC<ScreenProps<'Player'>> = ({ navigation, route: { params: request } }) => {
     const { media } = useServices();
+    const { scheme } = useAppTheme();
     const dispatch = useAppDispatch();
     const save = useSave();
     const returnTo = useReturnTo();
@@ -64,6 +66,7 @@ const PlayerScreen: FC<ScreenProps<'Player'>> = ({ navigation, route: { params: 
             <Player
                 plan={plan}
                 tuning={tuning}
+                scheme={scheme}
                 reason={reason}
                 insets={insets}
                 preview={!begun}

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import SuggestButton from '../../components/SuggestButton';
+import SuggestButton from '../../components/player/SuggestButton';
 import { isGuessFromName } from '../../core/matching/causes';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectMatcher } from '../../store/protection/matcher';

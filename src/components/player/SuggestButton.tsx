@@ -1,8 +1,8 @@
 import { useState, type FC } from 'react';
-import Box from './Box';
-import Button from './Button';
-import Text from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../useAnnouncement';
+import PlayerButton from './PlayerButton';
+import PlayerText from './PlayerText';
 
 type Status = 'ask' | 'noted' | 'failed';
 
@@ -22,14 +22,18 @@ const SuggestButton: FC<SuggestButtonProps> = ({ textOf, onSuggest }) => {
         );
 
     return status === 'noted' ? (
-        <Box minHeight={48} justifyContent="center">
-            <Text role="status" variant="caption" textAlign="center">
+        <View style={styles.status}>
+            <PlayerText role="status" variant="caption" textAlign="center">
                 {textOf(status)}
-            </Text>
-        </Box>
+            </PlayerText>
+        </View>
     ) : (
-        <Button variant="quiet" label={textOf(status)} onPress={suggest} />
+        <PlayerButton variant="quiet" label={textOf(status)} onPress={suggest} />
     );
 };
+
+const styles = StyleSheet.create({
+    status: { minHeight: 48, justifyContent: 'center' },
+});
 
 export default SuggestButton;

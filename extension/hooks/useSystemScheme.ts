@@ -1,0 +1,4 @@
+import { useColorScheme } from 'react-native';
+import type { Scheme } from '../../src/theme/tokens';
+
+export const useSystemScheme = (): Scheme => (useColorScheme() === 'light' ? 'light' : 'dark');
