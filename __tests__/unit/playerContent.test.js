@@ -1,29 +1,12 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { runInNewContext } from 'node:vm';
-import { buildSync } from 'esbuild';
 import { fromRoot } from '../../scripts/paths';
 import { LOOKS } from '../../src/components/player/looks';
 import { CONTENT_STYLES, TUNING_RANGES } from '../../src/core/records/vocabulary';
 import { dayPalette, nightPalette } from '../../src/theme/palettes';
+import { CATALOGUE, SOUNDS } from '../support/bundledContent';
 
 const MEDIA_FOLDER = fromRoot('src/assets/content/media');
-
-// Only a bundler can import media. This one fails on a missing file, and turns each import into the file's name.
-const { outputFiles } = buildSync({
-    stdin: {
-        contents: "export * from './catalogue'; export * from './sounds';",
-        resolveDir: path.dirname(MEDIA_FOLDER),
-    },
-    bundle: true,
-    write: false,
-    outdir: 'unwritten',
-    globalName: 'content',
-    assetNames: '[name]',
-    loader: { '.webp': 'file', '.mp4': 'file', '.mp3': 'file' },
-});
-const bundle = outputFiles.find(file => file.path.endsWith('.js')).text;
-const { CATALOGUE, SOUNDS } = JSON.parse(runInNewContext(`${bundle}; JSON.stringify(content)`));
 const files = readdirSync(MEDIA_FOLDER);
 
 const repeated = values => values.filter((value, index) => values.indexOf(value) !== index);

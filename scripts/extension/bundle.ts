@@ -36,8 +36,6 @@ const buildPageScripts = async (entries: string[], format: 'es' | 'iife'): Promi
                 input: entries.map(entry => fromRoot(`extension/pages/${entry}.tsx`)),
                 // Vite drops an entry's exports by default. The interruption page imports `mountMessage`.
                 preserveEntrySignatures: 'exports-only',
-                // Only Vite's preload helper reads it, and preloading is off.
-                transform: { define: { 'import.meta': '{}' } },
                 output: {
                     format,
                     entryFileNames: 'pages/[name].js',
