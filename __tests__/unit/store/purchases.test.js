@@ -76,7 +76,7 @@ test('a store check during a verification does not send the receipt again', asyn
     expect(server.verifyPurchase).toHaveBeenCalledTimes(1);
 });
 
-test('a verification that completes during sign-out leaves no entitlement', async () => {
+test('a verification that completes during sign-out stores neither its entitlement nor its receipt', async () => {
     const phone = await openSignedInPhone();
     await startThunk(phone, buy(billing, 'pro.yearly'));
     const { removeMany } = phone.storage;
@@ -91,5 +91,7 @@ test('a verification that completes during sign-out leaves no entitlement', asyn
 
     await phone.run(signOut);
 
+    await expect(server.verifyPurchase.mock.results[0].value).resolves.toEqual({ entitlement: ACTIVE_PRO });
     expect(selectEntitlement(phone.getState())).toEqual(NO_ENTITLEMENT);
+    expect(phone.getState().account.purchase.latest).toBeNull();
 });

@@ -5,7 +5,7 @@ import type { BillingService, StoreEntitlement } from '../../types/billing';
 import type { AppThunk, StoreContext } from '../types';
 import { selectAccount } from './selectors';
 import { storedPurchase } from './state';
-import { accountServer, saveVerifiedEntitlement, syncNow } from './sync';
+import { accountServer, isSigningOut, saveVerifiedEntitlement, syncNow } from './sync';
 
 export type PurchaseOutcome =
     | 'active'
@@ -37,9 +37,12 @@ const verifyReceipt =
     (latest: StoreEntitlement): AppThunk<Promise<PurchaseOutcome>> =>
     async (dispatch, getState) => {
         const accountId = selectAccount(getState())?.id;
-        // Write errors are ignored: the app store retains the purchase, and the next pull returns the entitlement.
-        const writeIfSignedIn = async (write: AppThunk) =>
-            selectAccount(getState())?.id === accountId && dispatch(write).catch(() => undefined);
+        const writeIfSignedIn = async (write: AppThunk) => {
+            if (selectAccount(getState())?.id === accountId && !dispatch(isSigningOut)) {
+                // Errors are ignored: the app store retains the purchase, and the next pull returns the entitlement.
+                await dispatch(write).catch(() => undefined);
+            }
+        };
         const saveReceipt = (awaitsServer: boolean) =>
             writeIfSignedIn(storedPurchase.update(() => ({ latest, awaitsServer })));
 

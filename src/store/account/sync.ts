@@ -15,6 +15,7 @@ interface Running {
 }
 
 const running = new WeakMap<StoreContext, Promise<Running>>();
+const contextsSigningOut = new WeakSet<StoreContext>();
 
 /** Throws when signed out. */
 export const accountServer: AppThunk<Server> = (_dispatch, getState, { services }) => {
@@ -55,6 +56,7 @@ const ensureRunning: AppThunk<Promise<Running | null>> = async (dispatch, getSta
 /** Lets sync start afresh. */
 export const releaseSync: AppThunk<void> = (_dispatch, _getState, context) => {
     running.delete(context);
+    contextsSigningOut.delete(context);
 };
 
 /** Never rejects: failures are in the status. */
@@ -82,12 +84,16 @@ export const saveVerifiedEntitlement =
     };
 
 /** Stops sync until it is released, and clears the records, the cursor and whose they were. */
-export const eraseSynced: AppThunk = async dispatch => {
+export const eraseSynced: AppThunk = async (dispatch, _getState, context) => {
+    contextsSigningOut.add(context);
     const sync = await dispatch(ensureRunning);
     sync?.scheduler.stop();
     await sync?.client.erase();
     dispatch(syncChanged(NOT_SYNCING));
 };
+
+/** True between `eraseSynced` and `releaseSync`. The login is cleared last, so it cannot indicate this state. */
+export const isSigningOut: AppThunk<boolean> = (_dispatch, _getState, context) => contextsSigningOut.has(context);
 
 /** How many of the person's changes exist only on this phone. */
 export const countUnsynced: AppThunk<number> = (_dispatch, _getState, { records }) =>
