@@ -242,9 +242,9 @@ describe('a linked browser', () => {
         expect(await owner.server.listLinks({})).toEqual({ devices: [] });
     });
 
-    test('is not listed for a stranger', async () => {
-        const stranger = await signedInAccount();
-        expect(await stranger.server.listLinks({})).toEqual({ devices: [] });
+    test('is not listed for another account', async () => {
+        const otherAccount = await signedInAccount();
+        expect(await otherAccount.server.listLinks({})).toEqual({ devices: [] });
     });
 
     test('cannot be unlinked or claimed by a stranger', async () => {

@@ -85,6 +85,8 @@ export const redeemLinkCode: Handler<'redeemLinkCode', AnonymousContext> = async
     if (!code) {
         throw new ServerError('code-invalid');
     }
+    // Rejects a rate-limited address before any query or lock. Both transactions repeat the check atomically.
+    enforceRateLimit(await getRateLimitRef(context).get());
     const link = await consumeLinkCode(context, code, request.label).catch(error =>
         failedWith(error, 'account-deleted') ? null : Promise.reject(error),
     );
