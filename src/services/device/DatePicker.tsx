@@ -1,16 +1,21 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState, type FC } from 'react';
+import type { FC } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { MINUTE } from '../../core/days/units';
 import type { DatePickerProps } from '../../types/views';
+
+// Every UTC offset is a multiple of this interval, so an interval never spans midnight.
+const QUARTER_HOUR = 15 * MINUTE;
+
+/** Rounds the current time up, because each new `maximumDate` makes an open iOS picker reset its range. */
+const getMaximumDate = (): Date => new Date((Math.floor(Date.now() / QUARTER_HOUR) + 1) * QUARTER_HOUR - 1);
 
 /** iOS draws its own compact control. Android only has a dialog, which the value's text opens. */
 const DatePicker: FC<DatePickerProps> = ({ mode, label, value, text, timeZone, scheme, textStyle, onChange }) => {
-    // Constant across renders: each new maximumDate makes the iOS picker reset its range, even while it is open.
-    const [maximumDate] = useState(() => new Date());
     const picker = {
         mode,
         value: new Date(value),
-        maximumDate: mode === 'date' ? maximumDate : undefined,
+        maximumDate: mode === 'date' ? getMaximumDate() : undefined,
         minimumDate: mode === 'date' ? new Date(1971, 0) : undefined,
         timeZoneName: timeZone,
         onValueChange: (_event: unknown, picked: Date) => onChange(picked.getTime()),
