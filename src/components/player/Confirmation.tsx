@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     badge: {
         width: 88,
         height: 88,
+        marginBottom: spacing.s,
         borderRadius: borderRadii.pill,
         borderWidth: 2,
         alignItems: 'center',

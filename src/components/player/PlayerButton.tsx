@@ -1,5 +1,5 @@
 import type { FC } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { borderRadii, spacing, type textVariants } from '../../theme/tokens';
 import { BUTTON_COLORS, type ButtonVariant } from '../buttonColors';
 import Tappable from '../Tappable';
@@ -11,18 +11,29 @@ interface PlayerButtonProps {
     variant: ButtonVariant;
     textVariant?: keyof typeof textVariants;
     disabled?: boolean;
+    busy?: boolean;
     style?: StyleProp<ViewStyle>;
     onPress: () => void;
 }
 
-const PlayerButton: FC<PlayerButtonProps> = ({ label, variant, textVariant = 'strong', disabled, style, onPress }) => {
+const PlayerButton: FC<PlayerButtonProps> = ({
+    label,
+    variant,
+    textVariant = 'strong',
+    disabled,
+    busy,
+    style,
+    onPress,
+}) => {
     const palette = usePalette();
     const { background, text, border } = BUTTON_COLORS[variant];
     return (
         <Tappable
-            disabled={disabled}
+            disabled={disabled || busy}
+            aria-busy={busy}
             onPress={onPress}
             style={[styles.button, { backgroundColor: palette[background], borderColor: palette[border] }, style]}>
+            {busy && <ActivityIndicator aria-hidden color={palette[text]} style={styles.spinner} />}
             <PlayerText variant={textVariant} color={text} textAlign="center">
                 {label}
             </PlayerText>
@@ -38,6 +49,7 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderRadius: borderRadii.m,
     },
+    spinner: { position: 'absolute', left: spacing.m },
 });
 
 export default PlayerButton;

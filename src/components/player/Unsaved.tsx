@@ -30,7 +30,7 @@ const Unsaved: FC<UnsavedProps> = ({ retrying, onRetry, onSkip }) => {
                 </View>
             </Stage>
             <View style={styles.actions}>
-                <PlayerButton variant="primary" label={t('retry')} disabled={retrying} onPress={onRetry} />
+                <PlayerButton variant="primary" label={t('retry')} busy={retrying} onPress={onRetry} />
                 <PlayerButton variant="outline" label={t('skip')} disabled={retrying} onPress={onSkip} />
             </View>
         </>

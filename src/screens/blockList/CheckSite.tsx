@@ -43,14 +43,15 @@ const Verdict: FC<{ domain: string }> = ({ domain }) => {
     const add = useQuickAdd();
     const { blocked, cause } = useAppSelector(selectMatcher).matchHost(domain);
     const title = t(blocked ? 'check.blocked' : 'check.loads');
-    useAnnouncement(title);
+    const causeText = t(`check.causes.${cause}`);
+    useAnnouncement(`${title}. ${causeText}`);
     const block = { label: t('check.block'), onPress: () => add([domain], 'block') };
     return (
         <Notice
             accent={blocked ? 'green' : 'blue'}
             glyph={blocked ? ShieldCheck : Globe}
             title={title}
-            text={t(`check.causes.${cause}`)}
+            text={causeText}
             actions={blocked || cause === 'user-allow' ? undefined : [block]}
         />
     );

@@ -13,11 +13,11 @@ interface LinksRequest {
 /** Fetches the linked browsers that have no local record. Only runs without Pro, when sync pulls no device records. */
 export const useRemoteLinks = () => {
     const dispatch = useAppDispatch();
-    const pro = usePro();
+    const hasPro = usePro();
     const accountId = useAppSelector(selectAccount)?.id;
     const isLoginLost = useAppSelector(selectLoginLost);
     const localDevices = useAppSelector(state => state.records.device);
-    const isEnabled = accountId !== undefined && !pro && !isLoginLost;
+    const isEnabled = accountId !== undefined && !hasPro && !isLoginLost;
     const [request, setRequest] = useState<LinksRequest>({ status: isEnabled ? 'loading' : 'idle', devices: [] });
     const [retryCount, setRetryCount] = useState(0);
 
