@@ -82,6 +82,7 @@ test('native controls use the chosen appearance', async () => {
 
 test('Automatic removes the native color scheme override', async () => {
     const phone = await openPhone({ settings: { appearance: 'dark' } });
+    await expectNativeColorScheme(phone, 'dark');
 
     await phone.tap('Settings');
     await phone.tap('Automatic');

@@ -39,6 +39,7 @@ test('the end of the last item releases the wake lock', async () => {
 test('"One more minute" acquires the wake lock again', async () => {
     const phone = await startPanicWithWakeLock();
     await phone.pass(30 * SECOND);
+    await expectActiveLockCount(phone, 0);
     await phone.tap(/^One more minute/);
     await expectActiveLockCount(phone, 1);
 });

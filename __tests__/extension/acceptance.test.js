@@ -1,6 +1,6 @@
 import { waitUntil } from '../../scripts/polling';
 import { BLOCKED_URL, browserForBlocking, changed, EXPIRED } from '../support/blockingSetup';
-import { addressOf, navigate, press, shownIn, untilShown, untilText } from '../support/extensionPage';
+import { getPageUrl, getVisibleView, navigate, press, waitForText, waitForView } from '../support/extensionPage';
 import { aRule, aStyle, somePreferences } from '../support/records';
 
 const extension = browserForBlocking();
@@ -11,7 +11,7 @@ test('check 1: a site on the built-in list does not load, and a stoic interrupti
     const page = await extension.interrupted('https://www.erome.com/a/1');
 
     expect(await page.$('[data-testid="player-stoic"] [data-testid^="item-stoic"]')).not.toBeNull();
-    expect(await addressOf(page)).toBe(extension.url('interruption.html'));
+    expect(await getPageUrl(page)).toBe(extension.url('interruption.html'));
     expect(await page.title()).toBe('Ebbline');
     expect(extension.web.requestsTo('erome.com')).toEqual([]);
     expect(extension.web.handshakes).not.toContain('www.erome.com');
@@ -26,13 +26,13 @@ test('check 2: "Open anyway" does nothing during the delay, then loads the site 
         page.evaluate(`/choose in [123] second/.test(document.body.innerText) &&
             ([...document.querySelectorAll('button')].find(button => button.innerText === 'Open anyway').click(), true)`),
     );
-    await untilText(page, 'Choose whenever you like');
+    await waitForText(page, 'Choose whenever you like');
     expect(extension.web.requestsTo('adult.example')).toEqual([]);
     expect(await extension.events()).toEqual([]);
 
     await press(page, 'Open anyway');
-    await untilShown(page, 'Site');
-    expect(await addressOf(page)).toBe(BLOCKED_URL);
+    await waitForView(page, 'Site');
+    expect(await getPageUrl(page)).toBe(BLOCKED_URL);
     expect(extension.web.requestsTo('adult.example')).toEqual(['adult.example/videos/one?from=search']);
     expect(await extension.outcomes()).toEqual(['bypassed']);
 });
@@ -41,7 +41,7 @@ test('check 3: an allowed subdomain of a blocked site loads with no interruption
     await extension.save(aRule('help.adult.example', { kind: 'allow' }));
 
     const page = await extension.open('https://help.adult.example/');
-    expect(await shownIn(page)).toBe('Site');
+    expect(await getVisibleView(page)).toBe('Site');
     expect(await extension.events()).toEqual([]);
     await extension.interrupted('https://www.adult.example/');
 });
@@ -49,25 +49,25 @@ test('check 3: an allowed subdomain of a blocked site loads with no interruption
 test('check 11: with Pro expired a blocked site shows Unlock, with a way on and a free panic', async () => {
     await extension.dev('setEntitlement', EXPIRED);
     const page = await extension.open(BLOCKED_URL);
-    expect(await shownIn(page)).toBe('Unlock blocking');
+    expect(await getVisibleView(page)).toBe('Unlock blocking');
     expect(extension.web.requestsTo('adult.example')).toEqual([]);
 
     await press(page, 'Continue to the site');
-    await untilShown(page, 'Site');
-    expect(await addressOf(page)).toBe(BLOCKED_URL);
+    await waitForView(page, 'Site');
+    expect(await getPageUrl(page)).toBe(BLOCKED_URL);
     expect(await extension.events()).toEqual([]);
 
     await navigate(page, 'https://adult.example/two');
     await press(page, 'Panic: take a free pause');
-    await untilText(page, 'You can choose in');
+    await waitForText(page, 'You can choose in');
     await press(page, 'Close');
-    expect(await extension.untilEvents(1)).toMatchObject([{ outcome: 'abandoned', triggerDomain: null }]);
+    expect(await extension.waitForEvents(1)).toMatchObject([{ outcome: 'abandoned', triggerDomain: null }]);
 });
 
 test('check 12: the event holds the registrable domain, and no path or query is stored anywhere', async () => {
     const page = await extension.interrupted('https://WWW.Videos.Adult.example.:8443/secret-path?secret-query=1');
     await press(page, "I'm good");
-    await untilText(page, 'You let it pass.');
+    await waitForText(page, 'You let it pass.');
 
     expect(await extension.events()).toMatchObject([
         { triggerDomain: 'adult.example', outcome: 'resisted', source: 'desktop_ext', style: 'stoic' },
@@ -82,5 +82,5 @@ test('with site names off, the site is stored nowhere, even while the interrupti
     expect(await everythingStored()).not.toContain('unnamed');
 
     await press(page, "I'm good");
-    expect(await extension.untilEvents(1)).toMatchObject([{ triggerDomain: null, outcome: 'resisted' }]);
+    expect(await extension.waitForEvents(1)).toMatchObject([{ triggerDomain: null, outcome: 'resisted' }]);
 });

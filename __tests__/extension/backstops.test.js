@@ -1,14 +1,14 @@
 import { waitUntil } from '../../scripts/polling';
 import { BLOCKED_URL, browserForBlocking, redirectTo } from '../support/blockingSetup';
 import {
-    addressOf,
+    getPageUrl,
+    getVisibleView,
     navigate,
     press,
-    shownIn,
     textOf,
-    untilReplaced,
-    untilShown,
-    untilText,
+    waitForNextPage,
+    waitForText,
+    waitForView,
 } from '../support/extensionPage';
 import { aRule } from '../support/records';
 
@@ -40,7 +40,7 @@ test('a site that cached itself in a service worker is interrupted, and "Open an
         `navigator.serviceWorker.register('/worker.js').then(() => navigator.serviceWorker.ready).then(() => {})`,
     );
     await navigate(first, 'https://cached.example/again');
-    expect(await shownIn(first)).toBe('Cached');
+    expect(await getVisibleView(first)).toBe('Cached');
     await waitUntil(() => first.evaluate(`getComputedStyle(document.documentElement).opacity === '1'`));
     await first.evaluate('localStorage.clear()');
     await first.close();
@@ -48,14 +48,14 @@ test('a site that cached itself in a service worker is interrupted, and "Open an
 
     const page = await extension.open('https://cached.example/later');
     await press(page, 'Open anyway');
-    await untilShown(page, 'Cached');
+    await waitForView(page, 'Cached');
     // The last note is from the load that was let through, which may be shown before its script runs.
     expect(await notedOpacities(page)).toMatch(/^0*[01]$/);
     expect(await page.evaluate(`fetch('/through-worker').then(response => response.ok)`)).toBe(true);
     expect(await extension.events()).toMatchObject([{ triggerDomain: 'cached.example', outcome: 'bypassed' }]);
 
-    await untilReplaced(page, () => page.evaluate('location.reload()'));
-    await untilShown(page, 'player');
+    await waitForNextPage(page, () => page.evaluate('location.reload()'));
+    await waitForView(page, 'player');
 });
 
 test('Back to a page that was opened anyway is interrupted, and never shows it', async () => {
@@ -67,10 +67,10 @@ test('Back to a page that was opened anyway is interrupted, and never shows it',
     await navigate(page, 'https://news.example/');
     await page.evaluate('history.back()');
 
-    await untilShown(page, 'player');
+    await waitForView(page, 'player');
     expect(extension.web.requestsTo('adult.example')).toHaveLength(1);
     await press(page, 'Open anyway');
-    await untilShown(page, 'Site');
+    await waitForView(page, 'Site');
     expect(await notedOpacities(page)).not.toContain('1');
 });
 
@@ -79,7 +79,7 @@ test('a blocked address that starts the browser, with the site out of reach, is 
     await extension.restart({ args: ['https://adult.example/offline'] });
 
     await press(await waitForPlayerTab(), "I'm good");
-    expect(await extension.untilEvents(1)).toMatchObject([{ triggerDomain: 'adult.example', outcome: 'resisted' }]);
+    expect(await extension.waitForEvents(1)).toMatchObject([{ triggerDomain: 'adult.example', outcome: 'resisted' }]);
 });
 
 describe('private windows', () => {
@@ -93,7 +93,7 @@ describe('private windows', () => {
 
     const resistUrge = async page => {
         await press(page, "I'm good");
-        await untilText(page, 'You let it pass.');
+        await waitForText(page, 'You let it pass.');
     };
 
     beforeAll(() => extension.allowPrivateWindows());
@@ -104,14 +104,14 @@ describe('private windows', () => {
         expect(extension.web.requestsTo('adult.example')).toEqual([]);
 
         await press(page, 'Open anyway');
-        await untilShown(page, 'Site');
-        expect(await addressOf(page)).toBe(BLOCKED_URL);
+        await waitForView(page, 'Site');
+        expect(await getPageUrl(page)).toBe(BLOCKED_URL);
         expect(await extension.events()).toMatchObject([{ outcome: 'bypassed', triggerDomain: null }]);
     });
 
     test('write no domain to storage during or after an interruption', async () => {
         const page = await openPrivately('https://private.xxx/');
-        await extension.untilBegun(1);
+        await extension.waitForStartedPlays(1);
         expect(await readLocalStorage()).not.toContain('private.xxx');
 
         await resistUrge(page);
@@ -141,9 +141,9 @@ describe('private windows', () => {
 
     test('closing the last one during the interruption gives an abandoned event by the next start', async () => {
         const page = await openPrivately(BLOCKED_URL);
-        await extension.untilBegun(1);
+        await extension.waitForStartedPlays(1);
         await page.close();
         await extension.restart();
-        expect(await extension.untilEvents(1)).toMatchObject([{ outcome: 'abandoned', triggerDomain: null }]);
+        expect(await extension.waitForEvents(1)).toMatchObject([{ outcome: 'abandoned', triggerDomain: null }]);
     });
 });

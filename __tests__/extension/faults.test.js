@@ -1,7 +1,15 @@
 import { waitUntil } from '../../scripts/polling';
 import { DAY, HOUR } from '../../src/core/days/units';
 import { BLOCKED_URL, browserForBlocking } from '../support/blockingSetup';
-import { addressOf, navigate, press, shownIn, untilReplaced, untilShown, untilText } from '../support/extensionPage';
+import {
+    getPageUrl,
+    getVisibleView,
+    navigate,
+    press,
+    waitForNextPage,
+    waitForText,
+    waitForView,
+} from '../support/extensionPage';
 import { anEvent, aRule } from '../support/records';
 
 const extension = browserForBlocking({ restartable: true });
@@ -13,21 +21,21 @@ test('the background can stop before, during and after an interruption', async (
     const page = await extension.open('https://news.example/');
     await extension.stopBackground();
     await navigate(page, BLOCKED_URL);
-    expect(await shownIn(page)).toBe('player');
+    expect(await getVisibleView(page)).toBe('player');
 
     await extension.stopBackground();
     await press(page, 'Open anyway');
-    await untilShown(page, 'Site');
-    expect(await addressOf(page)).toBe(BLOCKED_URL);
+    await waitForView(page, 'Site');
+    expect(await getPageUrl(page)).toBe(BLOCKED_URL);
 
     await extension.stopBackground();
     expect(await page.evaluate(`fetch('/late').then(response => response.ok)`)).toBe(true);
-    await untilReplaced(page, () => page.evaluate('location.reload()'));
-    await untilShown(page, 'player');
+    await waitForNextPage(page, () => page.evaluate('location.reload()'));
+    await waitForView(page, 'player');
 
     await extension.stopBackground();
     await page.close();
-    await extension.untilEvents(2);
+    await extension.waitForEvents(2);
     expect(await extension.outcomes()).toEqual(['bypassed', 'abandoned']);
     expect(extension.web.requestsTo('adult.example')).toHaveLength(2);
 });
@@ -37,12 +45,12 @@ test('50 blocked tabs at once each get their own interruption, and a killed brow
     await extension.evaluate(`Promise.all(${JSON.stringify(domains)}.map(
         domain => chrome.tabs.create({ url: 'https://' + domain + '/', active: false }))).then(() => {})`);
     for (let begun = 10; begun <= 50; begun += 10) {
-        await extension.untilBegun(begun);
+        await extension.waitForStartedPlays(begun);
     }
     expect(extension.web.requestsTo('xxx')).toEqual([]);
 
     await extension.restart({ kill: true });
-    const events = await extension.untilEvents(50);
+    const events = await extension.waitForEvents(50);
     expect(events.map(event => event.triggerDomain).sort()).toEqual(domains.sort());
     expect(new Set(events.map(event => event.outcome))).toEqual(new Set(['abandoned']));
 });
@@ -50,7 +58,7 @@ test('50 blocked tabs at once each get their own interruption, and a killed brow
 test('a browser killed in the middle of writes keeps all that was confirmed, and still blocks', async () => {
     const page = await extension.interrupted();
     await press(page, "I'm good");
-    await untilText(page, 'You let it pass.');
+    await waitForText(page, 'You let it pass.');
     await extension.evaluate(`void (async () => {
         for (window.confirmed = 0; ; confirmed++) {
             const input = [{ ...${JSON.stringify(anEvent())}, id: 'flood-' + confirmed }];
@@ -74,12 +82,12 @@ describe('with the storage full', () => {
     test('the failed save is shown, and works once there is room', async () => {
         const page = await extension.interrupted();
         await press(page, "I'm good");
-        await untilText(page, 'Continue without saving');
+        await waitForText(page, 'Continue without saving');
         expect(await extension.events()).toEqual([]);
 
         await extension.dev('fillStorage', false);
         await press(page, 'Try again');
-        await untilText(page, 'You let it pass.');
+        await waitForText(page, 'You let it pass.');
         expect(await extension.outcomes()).toEqual(['resisted']);
     });
 
@@ -87,8 +95,8 @@ describe('with the storage full', () => {
         const page = await extension.interrupted();
         await press(page, 'Open anyway');
         await press(page, 'Continue without saving');
-        await untilShown(page, 'Site');
-        expect(await addressOf(page)).toBe(BLOCKED_URL);
+        await waitForView(page, 'Site');
+        expect(await getPageUrl(page)).toBe(BLOCKED_URL);
     });
 });
 
@@ -122,7 +130,7 @@ describe('the clock', () => {
         await extension.interrupted();
 
         await extension.dev('moveClock', 17 * DAY);
-        expect(await shownIn(await extension.open(BLOCKED_URL))).toBe('Unlock blocking');
+        expect(await getVisibleView(await extension.open(BLOCKED_URL))).toBe('Unlock blocking');
 
         await extension.dev('moveClock', 0);
         await extension.interrupted();
@@ -148,7 +156,7 @@ describe('the clock', () => {
         await extension.dev('moveClock', -HOUR);
         await press(page, "I'm good");
 
-        const [event] = await extension.untilEvents(1);
+        const [event] = await extension.waitForEvents(1);
         expect(event).toMatchObject({ outcome: 'resisted', endedAt: event.startedAt });
     });
 });
@@ -164,9 +172,9 @@ test('storage from a later version is left alone, and the built-in list still st
     await extension.stopBackground();
 
     const page = await extension.open('https://www.erome.com/');
-    expect(await shownIn(page)).toBe('Unlock blocking');
+    expect(await getVisibleView(page)).toBe('Unlock blocking');
     await press(page, 'Continue to the site');
-    await untilShown(page, 'Site');
+    await waitForView(page, 'Site');
 
     await setVersion(1);
     await extension.stopBackground();

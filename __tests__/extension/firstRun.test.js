@@ -1,12 +1,12 @@
 import { waitUntil } from '../../scripts/polling';
 import { grantPro } from '../support/accounts';
-import { press, textOf, untilShown, untilText } from '../support/extensionPage';
+import { press, textOf, waitForText, waitForView } from '../support/extensionPage';
 import { browserForLinking, onServer } from '../support/linkingSetup';
 import { expectShown } from '../support/pageAudit';
 
 const extension = browserForLinking({ restartable: true });
 
-const untilReported = (account, field, value) =>
+const waitForHeartbeat = (account, field, value) =>
     waitUntil(
         async () => (await onServer(account, 'device'))[0][field] === value,
         `a heartbeat with ${field} ${value}`,
@@ -18,22 +18,22 @@ test('set-up opens on install and follows each step live, and the heartbeat tell
 
     const account = await extension.link();
     await expectShown(installed, '2 of 4 done', 'setup-linked');
-    await untilReported(account, 'coversPrivateWindows', false);
+    await waitForHeartbeat(account, 'coversPrivateWindows', false);
 
     await extension.allowPrivateWindows();
     const page = await extension.tabAt('firstRun.html');
-    await untilText(page, '3 of 4 done');
-    await untilReported(account, 'coversPrivateWindows', true);
+    await waitForText(page, '3 of 4 done');
+    await waitForHeartbeat(account, 'coversPrivateWindows', true);
 
     await press(page, 'Open the test address');
-    await untilShown(await extension.tabAt('interruption.html'), 'Protection works');
+    await waitForView(await extension.tabAt('interruption.html'), 'Protection works');
     await expectShown(page, 'You are set', 'setup-done');
     expect(await extension.events()).toEqual([]);
 
     await extension.revokeSiteAccess();
-    await untilText(page, 'Allow on all sites');
+    await waitForText(page, 'Allow on all sites');
     expect(await textOf(page)).not.toContain('You are set');
-    await untilReported(account, 'extensionEnabled', false);
+    await waitForHeartbeat(account, 'extensionEnabled', false);
     await expectShown(await extension.popupOver(), 'Site access is off', 'popup-no-site-access');
 
     await grantPro(account, 'expired');

@@ -1,6 +1,6 @@
 import { retryUntilSuccess } from '../../scripts/polling';
 import { serverFor } from '../support/accounts';
-import { shownIn, untilShown, untilText } from '../support/extensionPage';
+import { getVisibleView, waitForText, waitForView } from '../support/extensionPage';
 import { browserForLinking, enterCode, resist } from '../support/linkingSetup';
 import { setUpPhones } from '../support/phone';
 import { buyPro, openDevices, seeUrgesResisted, showLinkCode, signIn, syncNow } from '../support/phoneAccount';
@@ -24,7 +24,7 @@ test('from signing in on the phone to an urge resisted in a linked browser, and 
     await openDevices(phone);
     const setUp = await extension.tabAt('firstRun.html');
     await enterCode(setUp, await showLinkCode(phone));
-    await untilText(setUp, 'Synced just now');
+    await waitForText(setUp, 'Synced just now');
     await phone.see(/ is linked\.$/);
 
     await tapThrough(phone, 'Dismiss', 'Back', 'Block list');
@@ -35,7 +35,7 @@ test('from signing in on the phone to an urge resisted in a linked browser, and 
     await afterNextRound(async () => expect(await extension.stored()).toContain('adult.example'));
 
     const tab = await extension.open('https://www.adult.example/videos?id=1');
-    await untilShown(tab, 'player');
+    await waitForView(tab, 'player');
     await resist(tab);
     expect(extension.web.requestsTo('adult.example')).toEqual([]);
     await retryUntilSuccess(() => expect(extension.wire.calls('pushChanges').at(-1).status).toBe(200));
@@ -46,9 +46,9 @@ test('from signing in on the phone to an urge resisted in a linked browser, and 
     await tapThrough(phone, /^Unlink (Chrome|Firefox) on/, 'Unlink');
     await afterNextRound(({ standing }) => expect(standing.kind).toBe('unlinked'));
     await setUp.bringToFront();
-    await untilText(setUp, 'This browser was unlinked');
+    await waitForText(setUp, 'This browser was unlinked');
 
     const token = extension.wire.calls('pushChanges').at(-1).headers.authorization.replace('Bearer ', '');
     await expect(serverFor(token).pullChanges({ cursor: null })).rejects.toMatchObject({ reason: 'link-revoked' });
-    expect(await shownIn(await extension.open('https://adult.example/'))).toBe('Site');
+    expect(await getVisibleView(await extension.open('https://adult.example/'))).toBe('Site');
 });

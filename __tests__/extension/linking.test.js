@@ -2,7 +2,7 @@ import { DEMO_SITE_DOMAIN } from '../../dev/demoSite';
 import { waitUntil } from '../../scripts/polling';
 import { HOUR } from '../../src/core/days/units';
 import { makeLinkCode, proAccount, pullRecords, pushRecords } from '../support/accounts';
-import { press, shownIn, untilClosed, untilText } from '../support/extensionPage';
+import { getVisibleView, press, waitForTabClose, waitForText } from '../support/extensionPage';
 import { browserForLinking, enterCode, onServer, resist } from '../support/linkingSetup';
 import { expectShown } from '../support/pageAudit';
 import { aProfile, aReason, aRule, anEvent } from '../support/records';
@@ -13,7 +13,7 @@ const openFirstRun = () => extension.open(extension.url('firstRun.html'));
 const PRIVATE_RECORDS = [aRule('private.example'), aProfile(), aReason({ shareWithBrowsers: true }), anEvent()];
 
 const expectForgotten = async ending => {
-    await waitUntil(async () => (await extension.stored()).includes('unlinked'), 'the erasing to finish');
+    await waitUntil(async () => (await extension.stored()).includes('unlinked'), 'storage to be cleared');
     expect(await extension.status()).toMatchObject({
         standing: { kind: 'unlinked', ending },
         pro: false,
@@ -23,7 +23,7 @@ const expectForgotten = async ending => {
 };
 
 test('an unlinked dev build blocks the demo site and calls no server', async () => {
-    expect(await shownIn(await extension.open(`http://${DEMO_SITE_DOMAIN}/`))).toBe('player');
+    expect(await getVisibleView(await extension.open(`http://${DEMO_SITE_DOMAIN}/`))).toBe('player');
     await extension.sync();
     expect(extension.wire.sent).toEqual([]);
 });
@@ -37,18 +37,18 @@ test('a short, wrong or used code says why, and a sloppily typed one links', asy
     const page = await openFirstRun();
 
     await enterCode(page, code.slice(0, -1));
-    await untilText(page, 'A code has 12 letters and digits');
+    await waitForText(page, 'A code has 12 letters and digits');
     expect(extension.wire.sent).toEqual([]);
     for (const [tries, refused] of ['AAAA-AAAA-AAAA', used].entries()) {
         await enterCode(page, refused);
-        await untilText(page, 'wrong, used or expired');
+        await waitForText(page, 'wrong, used or expired');
         expect(extension.wire.calls('redeemLinkCode')).toHaveLength(tries + 1);
     }
     await expectShown(page, 'wrong, used or expired', 'setup-wrong-code');
 
     await enterCode(page, ` ${code.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o').replaceAll('1', 'l')}. `);
-    await untilText(page, 'Synced just now');
-    expect(await shownIn(await extension.open('https://adult.example/'))).toBe('player');
+    await waitForText(page, 'Synced just now');
+    expect(await getVisibleView(await extension.open('https://adult.example/'))).toBe('player');
     expect((await onServer(account, 'device')).map(device => device.label)).toEqual([
         'Another browser',
         expect.stringMatching(/^(Chrome|Firefox) on \w+$/),
@@ -63,15 +63,15 @@ test('a code survives being offline, and a background that stops before it has s
 
     extension.wire.fault = () => 'cut';
     await enterCode(page, code);
-    await untilText(page, 'could not be reached');
+    await waitForText(page, 'could not be reached');
     extension.wire.fault = name => name === 'signInWithCustomToken' && 'cut';
     await press(page, 'Link this browser');
-    await untilText(page, 'Try the same code again');
+    await waitForText(page, 'Try the same code again');
 
     extension.wire.fault = null;
     await extension.stopBackground();
     await press(page, 'Link this browser');
-    await untilText(page, 'Synced just now');
+    await waitForText(page, 'Synced just now');
     expect(await onServer(account, 'device')).toHaveLength(1);
 });
 
@@ -82,7 +82,7 @@ test('unlinking here erases the account, and the phone no longer lists the brows
     await press(page, 'Unlink this browser');
     await expectShown(page, 'Blocking stops here', 'setup-unlink');
     await press(page, 'Unlink');
-    await untilText(page, 'was erased from this browser');
+    await waitForText(page, 'was erased from this browser');
 
     await expectForgotten('here');
     expect(await onServer(account, 'device')).toMatchObject([{ deleted: true }]);
@@ -130,7 +130,7 @@ test('nothing of one account reaches the next, not even an interruption left ope
     extension.wire.fault = () => 'cut';
     await resist(await extension.open('https://private.example/'));
     const leftOpen = await extension.open(extension.url('panic.html'));
-    expect(await shownIn(leftOpen)).toBe('player');
+    expect(await getVisibleView(leftOpen)).toBe('player');
     await extension.ask('account', 'unlink');
 
     extension.wire.fault = null;
@@ -139,19 +139,19 @@ test('nothing of one account reaches the next, not even an interruption left ope
     await extension.sync();
 
     expect((await pullRecords(next)).map(record => record.type)).toEqual(['style', 'style', 'device']);
-    expect(await shownIn(await extension.open('https://private.example/'))).toBe('Site');
+    expect(await getVisibleView(await extension.open('https://private.example/'))).toBe('Site');
 });
 
 test('a pause taken while unlinked joins the account when the user says so', async () => {
     const account = await proAccount();
     const panic = await extension.open(extension.url('panic.html'));
     await press(panic, 'Close');
-    await untilClosed(panic);
+    await waitForTabClose(panic);
     const page = await openFirstRun();
-    await untilText(page, 'Add the 1 pause taken here');
+    await waitForText(page, 'Add the 1 pause taken here');
     await page.evaluate(`document.querySelector('[role=switch][aria-checked=false]')?.click()`);
 
     await enterCode(page, await makeLinkCode(account));
-    await untilText(page, 'Synced just now');
+    await waitForText(page, 'Synced just now');
     expect(await onServer(account, 'event')).toMatchObject([{ source: 'desktop_ext', triggerDomain: null }]);
 });

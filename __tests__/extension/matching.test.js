@@ -3,7 +3,16 @@ import { waitUntil } from '../../scripts/polling';
 import { isGuessFromName } from '../../src/core/matching/causes';
 import cases from '../fixtures/cases/matching.json';
 import { browserForBlocking, changed, EXPIRED, redirectTo } from '../support/blockingSetup';
-import { addressOf, navigate, press, shownIn, textOf, untilShown, untilText } from '../support/extensionPage';
+import { BROWSER } from '../support/extensionBuild';
+import {
+    getPageUrl,
+    getVisibleView,
+    navigate,
+    press,
+    textOf,
+    waitForText,
+    waitForView,
+} from '../support/extensionPage';
 import { aRule, somePreferences } from '../support/records';
 
 const extension = browserForBlocking();
@@ -18,13 +27,13 @@ test.each(cases)("core's answer: $name", async ({ url, rules, blocked, cause, do
     const plays = blocked && cause !== 'test';
 
     const page = await extension.open(url);
-    expect(await shownIn(page)).toBe(plays ? 'player' : blocked ? 'Protection works' : 'Site');
+    expect(await getVisibleView(page)).toBe(plays ? 'player' : blocked ? 'Protection works' : 'Site');
     expect((await textOf(page)).includes('Not an adult site?')).toBe(isGuessFromName(cause));
     expect(extension.web.requestsTo(new URL(url).hostname.replace(/\.$/, ''))).toHaveLength(blocked ? 0 : 1);
 
     await (plays ? press(page, 'Close') : extension.closeTabs());
     const domains = plays ? [domain] : [];
-    expect((await extension.untilEvents(domains.length)).map(event => event.triggerDomain)).toEqual(domains);
+    expect((await extension.waitForEvents(domains.length)).map(event => event.triggerDomain)).toEqual(domains);
 });
 
 describe('embeds from a blocked host', () => {
@@ -44,7 +53,7 @@ describe('embeds from a blocked host', () => {
     };
 
     test('do not load, while the page does, with no event', async () => {
-        expect(await shownIn(await openEmbedder())).toBe('News');
+        expect(await getVisibleView(await openEmbedder())).toBe('News');
         expect(['adult.example', 'erome.com', 'free-porn-videos.example'].flatMap(extension.web.requestsTo)).toEqual(
             [],
         );
@@ -64,7 +73,7 @@ test('a link that redirects to a blocked site is interrupted as that site, and "
     extension.web.routes.set('short.example/', redirectTo('https://adult.example/landing#part'));
     const page = await extension.openedAnyway('https://short.example/');
 
-    expect(await addressOf(page)).toBe('https://adult.example/landing#part');
+    expect(await getPageUrl(page)).toBe('https://adult.example/landing#part');
     expect(extension.web.requestsTo('adult.example')).toEqual(['adult.example/landing']);
     expect(await extension.events()).toMatchObject([{ triggerDomain: 'adult.example' }]);
 });
@@ -75,11 +84,11 @@ test('a new rule interrupts the tabs that already show the site, and no others',
     const passed = await extension.openedAnyway();
 
     await extension.save(aRule('forum.example'));
-    await untilShown(forum, 'player');
-    expect([await shownIn(news), await shownIn(passed)]).toEqual(['Site', 'Site']);
+    await waitForView(forum, 'player');
+    expect([await getVisibleView(news), await getVisibleView(passed)]).toEqual(['Site', 'Site']);
     await press(forum, 'Open anyway');
-    await untilShown(forum, 'Site');
-    expect(await addressOf(forum)).toBe('https://www.forum.example/thread');
+    await waitForView(forum, 'Site');
+    expect(await getPageUrl(forum)).toBe('https://www.forum.example/thread');
 });
 
 test.each([4300, 10_000])('the first and last of %i custom rules block, and a deleted one stops', async count => {
@@ -90,13 +99,13 @@ test.each([4300, 10_000])('the first and last of %i custom rules block, and a de
     expect([domains[0], domains.at(-1)].flatMap(extension.web.requestsTo)).toEqual([]);
 
     await extension.save(aRule(domains[0], changed({ deleted: true })));
-    expect(await shownIn(await extension.open(`https://${domains[0]}/`))).toBe('Site');
+    expect(await getVisibleView(await extension.open(`https://${domains[0]}/`))).toBe('Site');
 });
 
 test('"Not an adult site?" saves a suggestion and allows nothing', async () => {
     const page = await extension.interrupted('https://www.free-porn-videos.example/a');
     await press(page, 'Not an adult site?');
-    await untilText(page, 'Noted.');
+    await waitForText(page, 'Noted.');
 
     expect(await extension.dev('records', 'suggestion')).toMatchObject([
         { id: 'free-porn-videos.example', deleted: false },
@@ -115,3 +124,11 @@ test.each([
 
     expect(extension.web.requestsTo(typed.split('/')[0])).toEqual([typed, safe]);
 });
+
+// Only the Chromium build has the `privacy` permission.
+if (BROWSER === 'chrome') {
+    test('network prediction is disabled, so Chromium opens no connection to a blocked host', async () => {
+        const setting = await extension.evaluate('chrome.privacy.network.networkPredictionEnabled.get({})');
+        expect(setting).toMatchObject({ value: false, levelOfControl: 'controlled_by_this_extension' });
+    });
+}

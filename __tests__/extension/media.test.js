@@ -1,4 +1,5 @@
 import { retryUntilSuccess } from '../../scripts/polling';
+import fontFiles from '../../src/assets/fonts.json';
 import { browserForBlocking, changed } from '../support/blockingSetup';
 import { CATALOGUE } from '../support/bundledContent';
 import { aStyle } from '../support/records';
@@ -35,7 +36,17 @@ test('a video item plays', async () => {
     await expectPositiveValue(page, `document.querySelector('video').currentTime`);
 });
 
-test("the style's audio file loads when sound is on", async () => {
+test('audio plays after a click allows playback', async () => {
     const page = await extension.interrupted();
     await expectPositiveValue(page, `document.querySelector('audio').duration`);
+    await page.mouse.click(1, 1);
+    await expectPositiveValue(page, `document.querySelector('audio').currentTime`);
+});
+
+test('every bundled font loads', async () => {
+    const page = await extension.interrupted();
+    const expectedStatuses = Object.keys(fontFiles).map(() => 'loaded');
+    await retryUntilSuccess(async () =>
+        expect(await page.evaluate('[...document.fonts].map(font => font.status)')).toEqual(expectedStatuses),
+    );
 });

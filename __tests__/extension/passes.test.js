@@ -1,6 +1,6 @@
 import { waitUntil } from '../../scripts/polling';
 import { BLOCKED_URL, browserForBlocking, redirectTo } from '../support/blockingSetup';
-import { addressOf, navigate, press, untilReplaced, untilShown } from '../support/extensionPage';
+import { getPageUrl, navigate, press, waitForNextPage, waitForView } from '../support/extensionPage';
 
 const extension = browserForBlocking();
 
@@ -23,7 +23,7 @@ const openedAndSettled = async (...args) => {
     return page;
 };
 
-const untilNoPass = () => waitUntil(async () => (await passes()).length === 0 && (await passRules()) === '[]');
+const waitForPassRemoval = () => waitUntil(async () => (await passes()).length === 0 && (await passRules()) === '[]');
 
 test("a server's redirects, embeds and late fetches belong to the one load", async () => {
     extension.web.routes.set('adult.example/', redirectTo('https://m.adult.example/'));
@@ -47,8 +47,8 @@ test.each([
     );
     const page = await openedAndSettled('https://adult.example/');
 
-    await untilReplaced(page, () => act(page));
-    await untilShown(page, 'player');
+    await waitForNextPage(page, () => act(page));
+    await waitForView(page, 'player');
     expect(requests()).toEqual(['adult.example/']);
 });
 
@@ -64,7 +64,7 @@ test('another tab is interrupted, even while the first is still loading', async 
 test("the page after it gets none of the blocked site's embeds", async () => {
     const page = await openedAndSettled();
     await navigate(page, 'https://news.example/');
-    await untilNoPass();
+    await waitForPassRemoval();
 
     await page.evaluate(`fetch('https://adult.example/embed', { mode: 'no-cors' }).then(() => {}, () => {})`);
     expect(requests()).toHaveLength(1);
@@ -85,7 +85,7 @@ test.each([
 
     // Asking the page anything would count as touching it.
     await waitUntil(() => requests().includes('m.adult.example/'));
-    await untilShown(page, 'Mobile');
+    await waitForView(page, 'Mobile');
     await extension.closeTabs();
     expect(await extension.outcomes()).toEqual(['bypassed']);
 });
@@ -96,8 +96,8 @@ test('a site that keeps sending itself on is interrupted in the end', async () =
     await press(page, 'Open anyway');
     await waitUntil(() => requests().length > 0);
 
-    await untilNoPass();
-    await untilShown(page, 'player');
+    await waitForPassRemoval();
+    await waitForView(page, 'player');
     expect(await extension.outcomes()).toEqual(['bypassed']);
 });
 
@@ -109,11 +109,11 @@ test.each([
     const page = await extension.interrupted('https://adult.example/broken');
     await press(page, 'Open anyway');
     await waitUntil(() => requests().length > 0);
-    await untilNoPass();
+    await waitForPassRemoval();
 
     extension.web.reset();
     page.goto('https://adult.example/broken').catch(() => undefined);
-    await untilShown(page, 'player');
+    await waitForView(page, 'player');
     expect(requests()).toEqual([]);
 });
 
@@ -121,15 +121,15 @@ test('a closed tab leaves no pass behind', async () => {
     const page = await openedAndSettled();
     expect(await passes()).toHaveLength(1);
     await page.close();
-    await untilNoPass();
+    await waitForPassRemoval();
 });
 
 test('a double tap is one load and one event', async () => {
     const page = await extension.interrupted();
     await press(page, 'Open anyway', { count: 2 });
-    await untilShown(page, 'Site');
+    await waitForView(page, 'Site');
 
-    expect(await addressOf(page)).toBe(BLOCKED_URL);
+    expect(await getPageUrl(page)).toBe(BLOCKED_URL);
     expect(requests()).toHaveLength(1);
     expect(await extension.outcomes()).toEqual(['bypassed']);
 });

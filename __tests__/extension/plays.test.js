@@ -1,20 +1,20 @@
 import { waitUntil } from '../../scripts/polling';
 import { browserForBlocking, changed, EXPIRED } from '../support/blockingSetup';
 import {
+    getVisibleView,
     navigate,
     press,
-    shownIn,
     textOf,
-    untilClosed,
-    untilReplaced,
-    untilShown,
-    untilText,
+    waitForNextPage,
+    waitForTabClose,
+    waitForText,
+    waitForView,
 } from '../support/extensionPage';
 import { aReason, aStyle } from '../support/records';
 
 const extension = browserForBlocking();
 
-const reload = page => untilReplaced(page, () => page.evaluate('location.reload()'));
+const reload = page => waitForNextPage(page, () => page.evaluate('location.reload()'));
 const testIdOf = (page, prefix) =>
     waitUntil(() => page.evaluate(`document.querySelector('[data-testid^=${prefix}]').dataset.testid`));
 
@@ -26,9 +26,9 @@ test('a reload is the same play, and after the choice it starts no other', async
     expect(await testIdOf(page, 'player-')).toBe(player);
 
     await press(page, "I'm good");
-    await untilText(page, 'You let it pass.');
+    await waitForText(page, 'You let it pass.');
     await reload(page);
-    expect(await shownIn(page)).toBe('Nothing is waiting here');
+    expect(await getVisibleView(page)).toBe('Nothing is waiting here');
     await extension.closeTabs();
     expect(await extension.events()).toMatchObject([{ outcome: 'resisted', style: player.replace('player-', '') }]);
 });
@@ -36,12 +36,12 @@ test('a reload is the same play, and after the choice it starts no other', async
 test("the browser's reload button works after a link led to the interruption", async () => {
     extension.web.routes.set('news.example/', '<a href="https://adult.example/">Link</a>');
     const page = await extension.open('https://news.example/');
-    await untilReplaced(page, () => page.click('a'));
-    await untilShown(page, 'player');
+    await waitForNextPage(page, () => page.click('a'));
+    await waitForView(page, 'player');
 
-    await untilReplaced(page, () => page.reload());
+    await waitForNextPage(page, () => page.reload());
     await press(page, "I'm good");
-    await untilText(page, 'You let it pass.');
+    await waitForText(page, 'You let it pass.');
     expect(await extension.outcomes()).toEqual(['resisted']);
 });
 
@@ -51,7 +51,7 @@ test.each([
     ['going to another site', page => navigate(page, 'https://news.example/')],
 ])('%s gives one abandoned event', async (_, leave) => {
     await leave(await extension.interrupted());
-    await extension.untilEvents(1);
+    await extension.waitForEvents(1);
     await extension.closeTabs();
     expect(await extension.events()).toMatchObject([{ outcome: 'abandoned', triggerDomain: 'adult.example' }]);
 });
@@ -61,7 +61,7 @@ test('"I\'m good" closes the tab after its confirmation, and the history names n
     const page = await extension.interrupted('https://never-opened.xxx/telling-path');
     await press(page, "I'm good");
     await press(page, 'Done');
-    await untilClosed(page);
+    await waitForTabClose(page);
 
     const history = (await extension.history()).join('\n');
     expect(history).toContain('news.example');
@@ -79,7 +79,7 @@ test.each([true, false])('the reason shows, as text, only if it is shared: %s', 
     await extension.save(aReason({ text, shareWithBrowsers }));
     const page = await extension.interrupted();
     await press(page, "I'm good");
-    await untilText(page, 'You let it pass.');
+    await waitForText(page, 'You let it pass.');
     expect((await textOf(page)).includes(text)).toBe(shareWithBrowsers);
 });
 
@@ -87,14 +87,14 @@ test('the panic page plays the panic style, and its "Open anyway" only closes', 
     await extension.save(aStyle('panic', changed({ style: 'ick', openAnywayDelaySec: 0 })));
     const page = await extension.interrupted(extension.url('panic.html'));
     await press(page, 'Open anyway');
-    await untilClosed(page);
+    await waitForTabClose(page);
     expect(await extension.events()).toMatchObject([{ style: 'ick', outcome: 'bypassed', triggerDomain: null }]);
 });
 
 test('without Pro the test address does not claim that protection works', async () => {
     await extension.dev('setEntitlement', EXPIRED);
     const page = await extension.open('https://check.ebbline.example/');
-    expect(await shownIn(page)).toBe('Unlock blocking');
+    expect(await getVisibleView(page)).toBe('Unlock blocking');
     expect(await textOf(page)).not.toContain('Continue to the site');
 });
 
@@ -103,15 +103,15 @@ test('a page that sends a tab to a blocked site again and again makes one event'
     const before = await extension.browser.pages();
     await opener.evaluate(`void (window.opened = open('https://news.example/other'))`);
     const page = await waitUntil(async () => (await extension.browser.pages()).find(each => !before.includes(each)));
-    await untilShown(page, 'Site');
-    await untilReplaced(page, () => opener.evaluate(`void (opened.location = 'https://adult.example/0')`));
+    await waitForView(page, 'Site');
+    await waitForNextPage(page, () => opener.evaluate(`void (opened.location = 'https://adult.example/0')`));
     for (let round = 1; round < 5; round++) {
-        await untilShown(page, 'player');
+        await waitForView(page, 'player');
         await navigate(page, `https://adult.example/${round}`);
     }
 
     await press(page, "I'm good");
-    await untilText(page, 'You let it pass.');
+    await waitForText(page, 'You let it pass.');
     expect(await extension.outcomes()).toEqual(['resisted']);
     expect(extension.web.requestsTo('adult.example')).toEqual([]);
 });
@@ -122,7 +122,7 @@ test('a blank window that a page sends to a blocked site gets the player', async
     await opener.evaluate(`void open('about:blank').eval("location = 'https://adult.example/'")`);
 
     const page = await waitUntil(async () => (await extension.browser.pages()).find(each => !before.includes(each)));
-    await untilShown(page, 'player');
+    await waitForView(page, 'player');
     expect(extension.web.requestsTo('adult.example')).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ import { waitUntil } from '../../scripts/polling';
 import { DAY, HOUR } from '../../src/core/days/units';
 import { grantPro, pushRecords } from '../support/accounts';
 import { changed } from '../support/blockingSetup';
-import { press, textOf, untilShown, untilText } from '../support/extensionPage';
+import { press, textOf, waitForText, waitForView } from '../support/extensionPage';
 import { browserForLinking, onServer, resist } from '../support/linkingSetup';
 import { expectShown } from '../support/pageAudit';
 import { aProfile, aRule, aSlip, anEvent, somePreferences } from '../support/records';
@@ -12,7 +12,7 @@ const extension = browserForLinking();
 const quitAgo = elapsed => aProfile({ quitStartAt: Date.now() - elapsed, timezone: 'UTC' });
 const offerFor = url => extension.ask('account', 'siteOffer', url);
 const returnTo = popup => popup.evaluate(`dispatchEvent(new Event('focus'))`);
-const untilMatching = (page, pattern) => waitUntil(async () => pattern.test(await textOf(page)), String(pattern));
+const waitForTextMatch = (page, pattern) => waitUntil(async () => pattern.test(await textOf(page)), String(pattern));
 
 test('the streak rolls over and follows a slip, and Panic adds an urge resisted', async () => {
     const account = await extension.link(quitAgo(13 * DAY - HOUR), anEvent(), anEvent({ outcome: 'bypassed' }));
@@ -22,7 +22,7 @@ test('the streak rolls over and follows a slip, and Panic adds an urge resisted'
 
     await extension.dev('moveClock', 2 * HOUR);
     await returnTo(popup);
-    await untilMatching(popup, /13\s+day streak/);
+    await waitForTextMatch(popup, /13\s+day streak/);
     await extension.dev('moveClock', 0);
 
     await press(popup, 'Panic');
@@ -43,7 +43,7 @@ test('"Block this site" interrupts the tab and puts the rule on the account, eve
     await press(popup, 'Block the whole site');
     await expectShown(popup, 'Added to your block list', 'popup-block-added');
 
-    await untilShown(site, 'player');
+    await waitForView(site, 'player');
     await waitUntil(async () => !(await onServer(account, 'rule'))[0].deleted, 'the rule on the server');
     expect(await onServer(account, 'rule')).toMatchObject([{ domain: 'forum.co.uk', kind: 'block' }]);
 });
@@ -67,7 +67,10 @@ test('"Block this site" never offers a name that many sites share, and says why 
     await extension.ask('account', 'blockSite', { url: 'https://forum.co.uk/', domain: 'co.uk' });
     expect(await extension.dev('records', 'rule')).toHaveLength(2);
 
-    await untilText(await extension.popupOver(await extension.open('https://help.example/')), 'You allowed this site');
+    await waitForText(
+        await extension.popupOver(await extension.open('https://help.example/')),
+        'You allowed this site',
+    );
 });
 
 test('the status tells of being offline, grace, the list being off, Pro ending and an unlinking', async () => {
@@ -78,7 +81,7 @@ test('the status tells of being offline, grace, the list being off, Pro ending a
         await returnTo(popup);
         await expectShown(popup, text, name);
     };
-    await untilText(popup, 'Private windows are not covered');
+    await waitForText(popup, 'Private windows are not covered');
 
     extension.wire.fault = () => 'cut';
     await expectAfter(

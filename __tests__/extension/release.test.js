@@ -9,7 +9,7 @@ import { waitUntil } from '../../scripts/polling';
 import stored from '../fixtures/formats/extension-storage-v1.json';
 import { startExtension } from '../support/extension';
 import { BROWSER, runBuild, scratchFolder } from '../support/extensionBuild';
-import { shownIn } from '../support/extensionPage';
+import { getVisibleView } from '../support/extensionPage';
 
 const scratch = scratchFolder();
 const zipOf = browser => unzipSync(readFileSync(path.join(scratch, 'built', `ebbline-${browser}.zip`)));
@@ -57,7 +57,7 @@ test('the unpacked zip shows Unlock until an entitlement is stored, and opens ve
         writeFileSync(path.join(folder, name), bytes);
     }
     extension = await startExtension({ flavour: 'release', folder });
-    expect(await shownIn(await extension.open('https://from-extra-list.example/'))).toBe('Unlock blocking');
+    expect(await getVisibleView(await extension.open('https://from-extra-list.example/'))).toBe('Unlock blocking');
 
     await extension.evaluate(`chrome.storage.local.set(${JSON.stringify(stored)})`);
     await extension.stopBackground();
@@ -68,6 +68,6 @@ test('the unpacked zip shows Unlock until an entitlement is stored, and opens ve
             events => /sample-play.*abandoned/.test(JSON.stringify(events)))`),
     );
 
-    expect(await shownIn(await extension.open('https://from-extra-list.example/'))).toBe('player');
+    expect(await getVisibleView(await extension.open('https://from-extra-list.example/'))).toBe('player');
     expect(extension.web.requestsTo('from-extra-list.example')).toEqual([]);
 });

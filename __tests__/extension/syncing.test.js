@@ -2,13 +2,13 @@ import { waitUntil } from '../../scripts/polling';
 import { HOUR, MINUTE, SECOND } from '../../src/core/days/units';
 import { grantPro, pushRecords } from '../support/accounts';
 import { changed } from '../support/blockingSetup';
-import { navigate, press, shownIn, untilShown, untilText } from '../support/extensionPage';
+import { getVisibleView, navigate, press, waitForText, waitForView } from '../support/extensionPage';
 import { browserForLinking, onServer, resist } from '../support/linkingSetup';
 import { aReason, aRule, aSlip, aStyle, anEvent, somePreferences } from '../support/records';
 
 const extension = browserForLinking();
 
-const untilEvents = (account, count) =>
+const waitForEvents = (account, count) =>
     waitUntil(async () => {
         const events = await onServer(account, 'event');
         return events.length >= count && events;
@@ -28,14 +28,14 @@ test('4,300 rules all arrive, and the last one blocks', async () => {
     await extension.link(Array.from({ length: 4300 }, (_, index) => aRule(`site-${index + 1}.example`)));
 
     expect(await extension.dev('records', 'rule')).toHaveLength(4300);
-    expect(await shownIn(await extension.open('https://site-4300.example/'))).toBe('player');
+    expect(await getVisibleView(await extension.open('https://site-4300.example/'))).toBe('player');
     expect(extension.web.requestsTo('site-4300.example')).toEqual([]);
 });
 
 test('a browser in use hears of a rule and a style within a minute, with its background stopped', async () => {
     const account = await extension.link();
     const page = await extension.open('https://later.example/');
-    expect(await shownIn(page)).toBe('Site');
+    expect(await getVisibleView(page)).toBe('Site');
     expect(await extension.alarmSeconds()).toBe(45);
 
     await pushRecords(account, [aStyle('blocked', changed({ style: 'ick' })), aRule('later.example')]);
@@ -50,18 +50,18 @@ test('an idle browser calls four times a day, and catches up as soon as it is us
     await leaveAlone((6 * HOUR) / SECOND);
     await pushRecords(account, [aRule('later.example')]);
 
-    await untilShown(await extension.open('https://later.example/'), 'player');
+    await waitForView(await extension.open('https://later.example/'), 'player');
     expect(await extension.alarmSeconds()).toBe(45);
 });
 
 test('preferences and the entitlement follow the account', async () => {
     const account = await extension.link(somePreferences({ categoryOn: false }), aRule('adult.example'));
-    expect(await shownIn(await extension.open('https://anything.xxx/'))).toBe('Site');
+    expect(await getVisibleView(await extension.open('https://anything.xxx/'))).toBe('Site');
 
     await grantPro(account, 'expired');
     await extension.sync();
     expect(await extension.status()).toMatchObject({ pro: false, lapsed: true });
-    expect(await shownIn(await extension.open('https://adult.example/'))).toBe('Unlock blocking');
+    expect(await getVisibleView(await extension.open('https://adult.example/'))).toBe('Unlock blocking');
 });
 
 test('offline it goes on blocking, and its event arrives once, though the background stops in mid-push', async () => {
@@ -74,7 +74,7 @@ test('offline it goes on blocking, and its event arrives once, though the backgr
 
     extension.wire.fault = name => name === 'pushChanges' && 'hold';
     await extension.ringAlarm();
-    await untilEvents(account, 1);
+    await waitForEvents(account, 1);
     extension.wire.fault = null;
     await extension.stopBackground();
     await extension.ringAlarm();
@@ -97,7 +97,7 @@ test('the reason is here only while it is shared, and notes and the sites of oth
         await extension.sync();
         await extension.status();
         const panic = await extension.open(extension.url('panic.html'));
-        await untilShown(panic, 'player');
+        await waitForView(panic, 'player');
         const opening = { channel: 'interruption', message: 'open', input: 'panic' };
         return panic.evaluate(async sent => (await chrome.runtime.sendMessage(sent)).value.reason, opening);
     };
@@ -114,15 +114,15 @@ test('nothing that the extension sends while browsing holds a path, a query or a
     const [news, help, blocked] = loaded.map(address => `https://${address}#secret-fragment`);
 
     const page = await extension.open(news);
-    await untilText(await extension.popupOver(page), 'Block this site');
+    await waitForText(await extension.popupOver(page), 'Block this site');
     await page.bringToFront();
     await navigate(page, help);
-    await untilShown(page, 'Site');
+    await waitForView(page, 'Site');
     await navigate(page, blocked);
     await press(page, 'Open anyway');
-    await untilShown(page, 'Site');
+    await waitForView(page, 'Site');
     await resist(await extension.open(blocked));
-    await untilEvents(account, 2);
+    await waitForEvents(account, 2);
     await extension.sync();
 
     const toServer = JSON.stringify(extension.wire.sent);

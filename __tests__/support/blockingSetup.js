@@ -1,7 +1,7 @@
 import { ACTIVE_PRO } from '../../dev/seed/activePro';
 import { waitUntil } from '../../scripts/polling';
 import { startExtension } from './extension';
-import { press, shownIn, untilShown } from './extensionPage';
+import { getVisibleView, press, waitForView } from './extensionPage';
 import { aRule, aStyle } from './records';
 
 export const EXPIRED = { proStatus: 'expired', proExpiresAt: 1, willRenew: false };
@@ -22,18 +22,18 @@ export const browserForBlocking = options => {
     const extension = {
         interrupted: async (url = BLOCKED_URL) => {
             const page = await extension.open(url);
-            expect(await shownIn(page)).toBe('player');
+            expect(await getVisibleView(page)).toBe('player');
             return page;
         },
         openedAnyway: async (url, heading = 'Site') => {
             const page = await extension.interrupted(url);
             await press(page, 'Open anyway');
-            await untilShown(page, heading);
+            await waitForView(page, heading);
             return page;
         },
         outcomes: async () => (await extension.events()).map(event => event.outcome),
-        untilBegun: count => waitUntil(async () => (await begunPlays()) >= count, `${count} plays to begin`),
-        untilEvents: count =>
+        waitForStartedPlays: count => waitUntil(async () => (await begunPlays()) >= count, `${count} plays to begin`),
+        waitForEvents: count =>
             waitUntil(async () => {
                 const events = await extension.events();
                 return events.length >= count && events;

@@ -2,15 +2,15 @@ import { waitUntil } from '../../scripts/polling';
 
 // These ask the page itself and poll, because Firefox's driver loses track of a tab's address on extension pages.
 
-export const addressOf = page => waitUntil(() => page.evaluate('location.href'));
+export const getPageUrl = page => waitUntil(() => page.evaluate('location.href'));
 
 export const textOf = page => page.evaluate('document.body.innerText');
 
-export const untilText = (page, text) =>
+export const waitForText = (page, text) =>
     waitUntil(async () => (await textOf(page)).includes(text), `the text "${text}"`);
 
 /** Does something that leaves the page, and waits for the next one, wherever that turns out to be. */
-export const untilReplaced = async (page, leave) => {
+export const waitForNextPage = async (page, leave) => {
     await page.evaluate('window.isEarlierPage = true');
     // A stopped navigation rejects, or never settles.
     Promise.resolve(leave()).catch(() => undefined);
@@ -18,9 +18,9 @@ export const untilReplaced = async (page, leave) => {
 };
 
 /** As if typed in the address bar. */
-export const navigate = (page, url) => untilReplaced(page, () => page.goto(url));
+export const navigate = (page, url) => waitForNextPage(page, () => page.goto(url));
 
-export const untilClosed = page =>
+export const waitForTabClose = page =>
     waitUntil(
         () => page.isClosed() || page.evaluate('false').catch(error => error.message.includes('no such frame')),
         'the tab to close',
@@ -41,7 +41,7 @@ const tap = async (page, name, options) => {
         `the button "${name}"`,
     );
     // A button that closes its tab leaves the click unanswered.
-    await page.mouse.click(x + width / 2, y + height / 2, options).catch(() => untilClosed(page));
+    await page.mouse.click(x + width / 2, y + height / 2, options).catch(() => waitForTabClose(page));
 };
 
 /** Brings the tab to the front, waits for the button to unlock, and clicks it. */
@@ -57,7 +57,7 @@ const SHOWN = `(() => {
 })()`;
 
 /** What the tab settles on: 'player', or the page's heading, which is 'Site' for the loopback server's pages. */
-export const shownIn = page => waitUntil(() => page.evaluate(SHOWN), 'a page with a player or a heading');
+export const getVisibleView = page => waitUntil(() => page.evaluate(SHOWN), 'a page with a player or a heading');
 
-export const untilShown = (page, shown) =>
+export const waitForView = (page, shown) =>
     waitUntil(async () => (await page.evaluate(SHOWN)) === shown, `"${shown}" to show`);

@@ -5,7 +5,7 @@ import { makeLinkCode, proAccount, pullRecords, pushRecords } from './accounts';
 import { tapEmulators } from './emulatorWire';
 import { startExtension } from './extension';
 import { BROWSER, runBuild, scratchFolder } from './extensionBuild';
-import { press, untilReplaced, untilText } from './extensionPage';
+import { press, waitForNextPage, waitForText } from './extensionPage';
 import { aStyle } from './records';
 
 const NO_DELAYS = ['blocked', 'panic'].map(slot => aStyle(slot, { style: 'stoic', openAnywayDelaySec: 0 }));
@@ -13,7 +13,7 @@ const NO_DELAYS = ['blocked', 'panic'].map(slot => aStyle(slot, { style: 'stoic'
 /** Replaces what the first-run page's field holds, and presses Enter. */
 export const enterCode = async (page, code) => {
     await page.bringToFront();
-    await untilText(page, 'Code from your phone');
+    await waitForText(page, 'Code from your phone');
     // A text field puts its caret back once, in the frame after it first shows.
     await page.evaluate('new Promise(done => requestAnimationFrame(() => requestIdleCallback(() => done())))');
     await page.evaluate(`(field => (field.focus(), field.select()))(document.querySelector('input'))`);
@@ -23,7 +23,7 @@ export const enterCode = async (page, code) => {
 
 export const resist = async page => {
     await press(page, "I'm good");
-    await untilText(page, 'You let it pass.');
+    await waitForText(page, 'You let it pass.');
 };
 
 export const onServer = async (account, type) => (await pullRecords(account)).filter(record => record.type === type);
@@ -68,9 +68,9 @@ export const browserForLinking = options => {
             const popup = await extension.open(extension.url('popup.html'));
             if (tab) {
                 await tab.bringToFront();
-                await untilReplaced(popup, () => popup.evaluate('location.reload()'));
+                await waitForNextPage(popup, () => popup.evaluate('location.reload()'));
             }
-            await untilText(popup, 'Blocking is');
+            await waitForText(popup, 'Blocking is');
             await popup.bringToFront();
             return popup;
         },

@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 import path from 'node:path';
 import { BROWSER } from './extensionBuild';
-import { untilText } from './extensionPage';
+import { waitForText } from './extensionPage';
 
 const VIOLATIONS = `axe.run({ resultTypes: ['violations'] }).then(({ violations }) =>
     violations.flatMap(({ id, nodes }) => nodes.map(node => id + ': ' + node.failureSummary + node.html.slice(-100))).join('\\n'))`;
@@ -15,7 +15,7 @@ const SCHEMES = BROWSER === 'firefox' ? [null] : ['dark', 'light'];
 /** Waits for the text, then checks the extension's page with axe. With SCREENSHOTS set, it is saved there as `name`. */
 export const expectShown = async (page, text, name) => {
     await page.bringToFront();
-    await untilText(page, text);
+    await waitForText(page, text);
     if (!(await page.evaluate(`'axe' in window`))) {
         await page.evaluate(axe.source);
     }

@@ -29,7 +29,7 @@ export const openRemote = async ({ browser, origin }: Launched): Promise<Remote>
         ask: async (channel, message, input) => {
             const send = `chrome.runtime.sendMessage(${JSON.stringify({ channel, message, input })}).then(JSON.stringify)`;
             const reply = JSON.parse(
-                String(await waitUntil(() => page.evaluate(send), `an answer to "${message}"`)),
+                String(await waitUntil(() => page.evaluate(send), `a response to "${message}"`)),
             ) as Reply;
             if (reply.error !== undefined) {
                 throw new Error(reply.error);
