@@ -43,6 +43,16 @@ const photograph = async (page, name) => {
     }
 };
 
+/** Resolves after the app has rendered at the new size. `setViewport` alone resolves before the resize event fires. */
+const resizeViewport = async (page, viewport) => {
+    await page.setViewport(viewport);
+    await page.waitForFunction(height => window.innerHeight === height, {}, viewport.height);
+    await page.evaluate(async () => {
+        await new Promise(resolve => requestAnimationFrame(resolve));
+        await new Promise(resolve => requestIdleCallback(resolve, { timeout: 2000 }));
+    });
+};
+
 /** Checks the screen on show with axe, then its layout on a small phone at 200% text. */
 export const expectFinished = async ({ page }, name) => {
     await page.evaluate(() => document.fonts.ready);
@@ -66,9 +76,9 @@ export const expectFinished = async ({ page }, name) => {
         );
     await expectTidy();
     const viewport = page.viewport();
-    await page.setViewport({ width: 320, height: 568 });
+    await resizeViewport(page, { width: 320, height: 568 });
     const style = await page.addStyleTag({ content: LARGE_TEXT });
     await expectTidy().finally(() => photograph(page, `${name}-large`));
     await style.evaluate(tag => tag.remove());
-    await page.setViewport(viewport);
+    await resizeViewport(page, viewport);
 };
