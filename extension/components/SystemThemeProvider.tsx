@@ -1,7 +1,7 @@
 import { ThemeProvider } from '@shopify/restyle';
 import type { FC, ReactNode } from 'react';
 import { themes } from '../../src/theme';
-import { useSystemScheme } from '../hooks/useSystemScheme';
+import { useSystemScheme } from '../../src/hooks/useSystemScheme';
 
 interface SystemThemeProviderProps {
     children: ReactNode;

@@ -7,7 +7,7 @@ import SuggestButton from '../../src/components/player/SuggestButton';
 import { MediaContext } from '../../src/context/MediaContext';
 import { planPlay } from '../../src/core/player/plan';
 import type { Outcome } from '../../src/core/records/vocabulary';
-import { useSystemScheme } from '../hooks/useSystemScheme';
+import { useSystemScheme } from '../../src/hooks/useSystemScheme';
 import { browserMedia } from '../media/browserMedia';
 import { interruptionChannel, type PlayView } from '../messaging/interruptionChannel';
 

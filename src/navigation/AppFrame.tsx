@@ -1,10 +1,11 @@
 import { ThemeProvider } from '@shopify/restyle';
 import { useCallback, useEffect, type FC, type ReactNode } from 'react';
-import { Appearance, StatusBar, useColorScheme } from 'react-native';
+import { Appearance, StatusBar } from 'react-native';
 import Toast from '../components/Toast';
 import { DoubleTapContext, watchForDoubleTaps } from '../context/DoubleTapContext';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useOnBackground, useOnForeground } from '../hooks/useOnForeground';
+import { useSystemScheme } from '../hooks/useSystemScheme';
 import { cameToForeground, flashDismissed, wentToBackground } from '../store/sessionSlice';
 import { themes } from '../theme';
 
@@ -19,7 +20,7 @@ const AppFrame: FC<AppFrameProps> = ({ children }) => {
     const dispatch = useAppDispatch();
     const appearance = useAppSelector(state => state.settings.appearance);
     const flash = useAppSelector(state => state.session.flash);
-    const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+    const systemScheme = useSystemScheme();
     const scheme = appearance === 'system' ? systemScheme : appearance;
     const dismiss = useCallback(() => dispatch(flashDismissed()), [dispatch]);
 

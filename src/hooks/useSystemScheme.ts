@@ -1,4 +1,4 @@
 import { useColorScheme } from 'react-native';
-import type { Scheme } from '../../src/theme/tokens';
+import type { Scheme } from '../theme/tokens';
 
 export const useSystemScheme = (): Scheme => (useColorScheme() === 'light' ? 'light' : 'dark');
